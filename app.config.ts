@@ -1,0 +1,67 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.dilutioncalculator';
+const LIGHT_BACKGROUND = '#F6F7F2';
+const DARK_BACKGROUND = '#101512';
+
+/** A development build loads its code from a computer. A release needs no permission at all. */
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
+const config: ExpoConfig = {
+  name: 'Dilution',
+  slug: 'liquid-fertilizer-dilution-calculator',
+  scheme: 'dilution',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#1E6B3C',
+    },
+    blockedPermissions: [
+      ...(isDevelopmentBuild ? [] : ['INTERNET']),
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', name: 'Liquid Fertilizer Dilution Calculator' },
+  experiments: { baseUrl: process.env.BASE_PATH },
+  plugins: [
+    // The benchmark builds its baseline page with this same configuration.
+    ['expo-router', { root: process.env.ROUTES_DIR ?? 'src/app', sitemap: false }],
+    [
+      'expo-font',
+      {
+        fonts: ['Figtree-Regular', 'Figtree-Bold', 'Feather'].map(
+          (name) => `./public/fonts/${name}.ttf`,
+        ),
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,80 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const typescript = require('typescript-eslint');
+
+const FEATURES = ['shell', 'calculate', 'fertilizers', 'history', 'settings'];
+
+/** Imports run one way: each folder of src, and the others that it may import. */
+const MAY_IMPORT = {
+  core: [],
+  theme: [],
+  lib: ['core'],
+  components: ['lib', 'theme', 'core'],
+  'features/data': ['lib', 'core'],
+  ...Object.fromEntries(
+    FEATURES.map((name) => [
+      `features/${name}`,
+      ['features/data', 'components', 'lib', 'theme', 'core'],
+    ]),
+  ),
+  app: ['features', 'components', 'theme'],
+};
+
+const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'sendBeacon'];
+const OFFLINE = 'The app makes no network call.';
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.builds', '.expo', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.ttf$'] }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+            target: `src/${folder}`,
+            from: 'src',
+            except: [folder, ...allowed],
+          })),
+        },
+      ],
+      'no-restricted-globals': ['error', ...NETWORK.map((name) => ({ name, message: OFFLINE }))],
+      'no-restricted-properties': [
+        'error',
+        ...NETWORK.map((property) => ({ property, message: OFFLINE })),
+      ],
+      'no-restricted-imports': ['error', { name: 'expo/fetch', message: OFFLINE }],
+    },
+  },
+  {
+    files: ['src/core/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\./)', message: 'core imports nothing outside itself.' }] },
+      ],
+    },
+  },
+]);

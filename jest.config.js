@@ -1,0 +1,36 @@
+/** A jest-expo project for one platform. Jest cannot run `import()`, so it becomes a `require`. */
+function project(displayName, platform, testMatch, ...setup) {
+  const babel = {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch,
+    transform: { '\\.[jt]sx?$': ['babel-jest', babel] },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Its build for React Native is an .mjs file, which Jest does not load.
+      '^@badrap/valita$': require.resolve('@badrap/valita'),
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', ...setup],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    project('unit', 'ios', ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/*.test.ts']),
+    ...['ios', 'android'].map((platform) =>
+      project(
+        platform,
+        platform,
+        ['<rootDir>/test/screens/*.test.ts'],
+        '<rootDir>/test/screens/setup.ts',
+      ),
+    ),
+  ],
+};
