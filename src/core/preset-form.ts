@@ -1,0 +1,77 @@
+import { type MixType, PART_LETTERS, type PartLetter } from './dilution';
+import { readCap, writeCap } from './label-number';
+import type { DecimalMark } from './number-text';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type PresetContent, textLength } from './preset';
+import { type RatioInputs, readRatios, writeRatios } from './ratio-inputs';
+import { isEmpty } from './reading';
+import { storeRatios, tenthsOf } from './stored-ratios';
+
+/** The editor's fields, as typed. */
+export interface PresetForm extends RatioInputs {
+  name: string;
+  capText: string;
+  note: string;
+}
+
+export const BLANK_FORM: PresetForm = {
+  name: '',
+  type: 'single',
+  ratioAText: '',
+  ratioBText: '',
+  capText: '',
+  note: '',
+};
+
+export function formOf(preset: PresetContent, mark: DecimalMark): PresetForm {
+  return {
+    name: preset.name,
+    ...writeRatios(tenthsOf(preset), mark),
+    capText: writeCap(preset.capMl, mark),
+    note: preset.note,
+  };
+}
+
+function lengthError(text: string, max: number): string | undefined {
+  const length = textLength(text.trim());
+  return length > max ? `Too long: ${length} characters, and ${max} is the limit.` : undefined;
+}
+
+export function nameError(name: string): string | undefined {
+  return name.trim() === '' ? 'Enter a name.' : lengthError(name, MAX_NAME_LENGTH);
+}
+
+export function noteError(note: string): string | undefined {
+  return lengthError(note, MAX_NOTE_LENGTH);
+}
+
+/** The preset that the form describes, or the first field that stands in the way. */
+export function readForm(
+  form: PresetForm,
+  mark: DecimalMark,
+): { preset: PresetContent } | { invalid: keyof PresetForm } {
+  const ratios = readRatios(form, mark);
+  const cap = readCap(form.capText, mark);
+  if (nameError(form.name)) return { invalid: 'name' };
+  if (ratios.status !== 'ok') {
+    const isOnlyB = ratios.status === 'unread' && !ratios.parts.includes(0);
+    return { invalid: isOnlyB ? 'ratioBText' : 'ratioAText' };
+  }
+  if (cap.status !== 'ok' && !isEmpty(cap)) return { invalid: 'capText' };
+  if (noteError(form.note)) return { invalid: 'note' };
+  return {
+    preset: {
+      name: form.name.trim(),
+      ...storeRatios(ratios.tenths),
+      capMl: cap.status === 'ok' ? cap.value : null,
+      note: form.note.trim(),
+    },
+  };
+}
+
+/** The note for label doses taken so far, by part: "Label: 20 ml per 4.5 L." */
+export function labelNote(wordings: Partial<Record<PartLetter, string>>, type: MixType): string {
+  if (type === 'single') return wordings.A ? `Label: ${wordings.A}.` : '';
+  return PART_LETTERS.flatMap((part) =>
+    wordings[part] ? [`Label, part ${part}: ${wordings[part]}.`] : [],
+  ).join('\n');
+}

@@ -1,0 +1,17 @@
+import fc from 'fast-check';
+
+import { disk } from './memory-storage';
+import { resetStores } from './zustand';
+
+fc.configureGlobal({ seed: 20270106, numRuns: 500 });
+
+jest.mock('@/lib/storage', () => jest.requireActual('./memory-storage'));
+jest.mock('zustand', () => jest.requireActual('./zustand'));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ decimalSeparator: '.', regionCode: 'GB' }],
+}));
+
+beforeEach(() => {
+  disk.reset();
+  resetStores();
+});
