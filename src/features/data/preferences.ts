@@ -1,0 +1,25 @@
+import type { Unit } from '@/core/amount';
+import { BLANK_DRAFT, inDefaultUnit } from '@/core/draft';
+import { locale } from '@/lib/locale';
+
+import { DOCUMENTS } from './documents';
+import { changeDraft } from './draft';
+import { withoutUndo } from './history';
+import { report } from './report';
+import { changeSettings } from './settings';
+
+export async function setDefaultUnit(defaultUnit: Unit): Promise<boolean> {
+  if (!report(await changeSettings({ defaultUnit }))) return false;
+  changeDraft((draft) => inDefaultUnit(draft, defaultUnit, locale.mark));
+  return true;
+}
+
+export async function deleteAllData(): Promise<boolean> {
+  // Blank first, or the draft would be remembered again after the settings are gone.
+  changeDraft(() => BLANK_DRAFT);
+  const outcome = await withoutUndo(async () => {
+    const results = await Promise.all(DOCUMENTS.map(({ erase }) => erase()));
+    return results.find((result) => result !== 'saved') ?? 'saved';
+  });
+  return report(outcome, 'All your data was deleted');
+}

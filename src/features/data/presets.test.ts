@@ -1,0 +1,139 @@
+import { BUILTIN_PRESETS } from '@/core/builtin-presets';
+
+import { recalculate, selectPreset, setAmountText, useDraft } from './draft';
+import { deleteEntry, saveToHistory, undoDelete } from './history';
+import { deleteAllData, setDefaultUnit } from './preferences';
+import { deletePreset, resetBuiltinPresets, savePreset } from './presets';
+import {
+  allPresets,
+  history,
+  launch,
+  myPresets,
+  store,
+  stored,
+  toasts,
+  wait,
+} from '../../../test/data';
+import { disk } from '../../../test/memory-storage';
+import { content, entries, presets } from '../../../test/records';
+
+const mine = presets(2);
+const withSeed = (change) => BUILTIN_PRESETS.map((preset) => ({ ...preset, ...change }));
+
+test('the built-in presets are seeded on first launch', async () => {
+  await launch();
+  expect(stored('presets')).toEqual(BUILTIN_PRESETS);
+});
+
+test('a newer seed replaces the built-in rows and never touches user rows', async () => {
+  const retired = { ...BUILTIN_PRESETS[0], id: 'builtin-retired', builtinVersion: 0 };
+  store('presets', [...withSeed({ builtinVersion: 0, name: 'Old' }), retired, ...mine]);
+  await launch();
+  expect(stored('presets')).toEqual([...BUILTIN_PRESETS, ...mine]);
+});
+
+test('a damaged built-in row is seeded again', async () => {
+  store('presets', [{ ...BUILTIN_PRESETS[0], ratioA: 0 }, ...BUILTIN_PRESETS.slice(1), ...mine]);
+  await launch();
+  expect(stored('presets')).toEqual([...BUILTIN_PRESETS, ...mine]);
+});
+
+test('Reset built-in presets restores the six and leaves user data', async () => {
+  store('presets', [...withSeed({ name: 'Tampered' }), ...mine]);
+  await launch();
+  await resetBuiltinPresets();
+  expect(stored('presets')).toEqual([...BUILTIN_PRESETS, ...mine]);
+});
+
+test('a built-in preset cannot be edited or deleted', async () => {
+  await launch();
+  await savePreset(BUILTIN_PRESETS[0].id, content('Mine now'));
+  await deletePreset(BUILTIN_PRESETS[1].id);
+  expect(stored('presets')).toEqual(BUILTIN_PRESETS);
+});
+
+test('the bundled presets work while the stored ones cannot be read', async () => {
+  disk.fails = (operation) => operation === 'get';
+  await launch();
+  expect(allPresets()).toEqual(BUILTIN_PRESETS);
+  expect(disk.values.size).toBe(0);
+});
+
+test('a double tap on Save adds one preset', async () => {
+  await launch();
+  await Promise.all([savePreset('new', content('Feed')), savePreset('new', content('Feed'))]);
+  expect(myPresets()).toHaveLength(1);
+});
+
+test('the preset after the 1000th is refused, but the others can still be edited', async () => {
+  store('presets', presets(999));
+  await launch();
+  expect(await savePreset('last', content('Last'))).not.toBeNull();
+  expect(await savePreset('over', content('Over'))).toBeNull();
+  expect(toasts()).toEqual(['Not saved: 1000 fertilizers is the limit. Delete one first.']);
+  await savePreset('p0', content('Renamed'));
+  expect(myPresets().find(({ id }) => id === 'p0')).toMatchObject({
+    name: 'Renamed',
+    createdAt: mine[0].createdAt,
+  });
+});
+
+describe('with a preset selected and saved to history', () => {
+  beforeEach(async () => {
+    store('presets', mine);
+    await launch();
+    selectPreset(mine[0]);
+    setAmountText('2000');
+    await saveToHistory();
+    await wait(1000);
+    disk.log = [];
+  });
+
+  test('editing it updates Calculate, and Recalculate brings back the old ratio', async () => {
+    await savePreset('p0', content('Renamed', { ratioA: 800 }));
+    expect(useDraft.getState()).toMatchObject({
+      ratioAText: '800',
+      fertilizer: { name: 'Renamed' },
+    });
+    recalculate(history()[0]);
+    expect(useDraft.getState()).toMatchObject({ ratioAText: '1000', presetId: 'p0' });
+  });
+
+  test('deleting it writes the presets first, and keeps the numbers and the entry', async () => {
+    await deletePreset('p0');
+    expect(disk.log.filter((call) => call.startsWith('set'))).toEqual([
+      'set dilution.presets',
+      'set dilution.history',
+    ]);
+    expect(stored('history')).toMatchObject([{ presetId: null, presetName: 'Feed 0' }]);
+    expect(useDraft.getState()).toMatchObject({
+      presetId: null,
+      ratioAText: '1000',
+      amountText: '2000',
+    });
+  });
+
+  test('its entry is manual even if the history could not be written', async () => {
+    disk.fails = (operation, key) => operation === 'set' && key === 'dilution.history';
+    expect(await deletePreset('p0')).toBe(true);
+    recalculate(history()[0]);
+    expect(useDraft.getState()).toMatchObject({ presetId: null, ratioAText: '1000' });
+  });
+});
+
+test('Delete all my data leaves the built-in presets and nothing else', async () => {
+  store('presets', [...mine, { id: 'damaged' }]);
+  store('history', entries(2));
+  await launch();
+  selectPreset(mine[0]);
+  await setDefaultUnit('L');
+  await deleteEntry('h0');
+  expect(disk.values.has('dilution.presets.damaged')).toBe(true);
+
+  await deleteAllData();
+  await wait(1000);
+  expect(await undoDelete()).toBe(false);
+  expect([...disk.values.keys()]).toEqual([]);
+  expect([allPresets(), history()]).toEqual([BUILTIN_PRESETS, []]);
+  expect(useDraft.getState()).toMatchObject({ presetId: null, ratioAText: '', unit: 'ml' });
+});

@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+}
+
+export const useQuestion = create<{ question: Question | null }>(() => ({ question: null }));
+
+/** Asks before something is destroyed. `Alert.alert` would do nothing on the web. */
+export function confirm(question: Question): void {
+  useQuestion.setState({ question });
+}
+
+export function answer(isConfirmed: boolean): void {
+  const { question } = useQuestion.getState();
+  useQuestion.setState({ question: null });
+  if (isConfirmed) question?.onConfirm();
+}

@@ -1,0 +1,11 @@
+import { AccessibilityInfo } from 'react-native';
+
+/** Speaks text after whatever is being said. Does nothing with no screen reader on. */
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+}
+
+/** Whether the user may need more than a few seconds to reach a button. */
+export function needsMoreTime(): Promise<boolean> {
+  return AccessibilityInfo.isScreenReaderEnabled();
+}

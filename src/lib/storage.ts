@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+export interface KeyValueStorage {
+  /** Null means that nothing is stored. A failed read rejects. */
+  get: (key: string) => Promise<string | null>;
+  set: (key: string, value: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+}
+
+/**
+ * When iOS cannot read a value's file, AsyncStorage reports it once and then forgets the key
+ * until the next launch. A retry would find "nothing stored" and let a save overwrite the file.
+ */
+const unreadOnIos = new Set<string>();
+
+export const storage: KeyValueStorage = {
+  async get(key) {
+    const value = await AsyncStorage.getItem(key).catch((error: unknown) => {
+      if (Platform.OS === 'ios') unreadOnIos.add(key);
+      throw error;
+    });
+    if (value === null && unreadOnIos.has(key)) throw new Error(`${key} is still unread`);
+    unreadOnIos.delete(key);
+    return value;
+  },
+  set: (key, value) => AsyncStorage.setItem(key, value),
+  async remove(key) {
+    await AsyncStorage.removeItem(key);
+    unreadOnIos.delete(key);
+  },
+};

@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+
+import { needsMoreTime } from './screen-reader';
+
+const TOAST_MS = 5000;
+
+export interface Toast {
+  /** A toast replaces the one before it on the same topic, and leaves the others. */
+  topic: 'save' | 'undo' | 'history-cap';
+  message: string;
+  action?: { label: string; run: () => void };
+  /** Stays until it is dismissed. */
+  waits?: boolean;
+  onGone?: () => void;
+}
+
+export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+function replace(topic: Toast['topic'], ...next: Toast[]): void {
+  useToasts.setState(({ toasts }) => ({
+    toasts: [...toasts.filter((toast) => toast.topic !== topic), ...next],
+  }));
+}
+
+export function hideToast(topic: Toast['topic']): void {
+  const toast = useToasts.getState().toasts.find((each) => each.topic === topic);
+  if (!toast) return;
+  replace(topic);
+  toast.onGone?.();
+}
+
+export function showToast(toast: Toast): void {
+  const isShowing = (): boolean => useToasts.getState().toasts.includes(toast);
+  replace(toast.topic, toast);
+  if (toast.waits) return;
+
+  setTimeout(() => isShowing() && hideToast(toast.topic), TOAST_MS);
+  if (toast.action) {
+    void needsMoreTime().then((waits) => {
+      if (waits && isShowing()) replace(toast.topic, { ...toast, waits });
+    });
+  }
+}

@@ -1,0 +1,47 @@
+import { DOCUMENTS, historyDocument, presetsDocument } from '@/features/data/documents';
+import { setAmountText, setRatioText } from '@/features/data/draft';
+import { saveToHistory } from '@/features/data/history';
+import { startData } from '@/features/data/start';
+import { writeDocument } from '@/lib/document-format';
+import { useToasts } from '@/lib/toast';
+
+import { disk } from './memory-storage';
+import { resetStores } from './zustand';
+
+let stop = () => {};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => stop());
+
+export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+/** Ends the app, if it is running, and starts it on whatever the disk holds. */
+export function begin() {
+  stop();
+  jest.clearAllTimers();
+  disk.unsaved.clear();
+  resetStores();
+  stop = startData();
+}
+
+export async function launch() {
+  begin();
+  await wait(50);
+}
+
+export function store(name, records) {
+  disk.values.set(`dilution.${name}`, writeDocument(records));
+}
+
+export const stored = (name) => JSON.parse(disk.values.get(`dilution.${name}`)).records;
+export const history = () => historyDocument.useStore.getState().records;
+export const allPresets = () => presetsDocument.useStore.getState().records;
+export const myPresets = () => allPresets().filter(({ source }) => source === 'user');
+export const toasts = () => useToasts.getState().toasts.map(({ message }) => message);
+export const statuses = () => DOCUMENTS.map(({ useStore }) => useStore.getState().status);
+
+export function saveMix(amount, ratio = '500') {
+  setRatioText('A', ratio);
+  setAmountText(String(amount));
+  return saveToHistory();
+}
