@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, space } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
+  title: string;
+  isSelected?: boolean;
+}
+
+export function Chip({ title, isSelected = false, style, ...props }: Props): ReactElement {
+  const colors = useColors();
+  const paint = isSelected
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { backgroundColor: colors.card, borderColor: colors.hairline };
+  return (
+    <Touchable {...props} style={[styles.chip, paint, style]}>
+      <Text
+        variant={isSelected ? 'strong' : 'body'}
+        color={isSelected ? 'onAccent' : 'text'}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { borderRadius: radius.pill, borderWidth: 1, paddingHorizontal: space.lg },
+  title: { textAlign: 'center' },
+});

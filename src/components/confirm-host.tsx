@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { answer, type Question, useQuestion } from '@/lib/confirm';
+import { radius, space } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+import { Button } from './button';
+import { Heading, Text } from './text';
+
+/** The one confirmation dialog. */
+export function ConfirmHost(): ReactElement | null {
+  const { question } = useQuestion();
+  return question && <Dialog question={question} />;
+}
+
+function Dialog({ question }: { question: Question }): ReactElement {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel' } = question;
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  const cancel = (): void => answer(false);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={cancel}
+    >
+      <View
+        onAccessibilityEscape={cancel}
+        style={[
+          styles.scrim,
+          { backgroundColor: colors.scrim, paddingTop: top, paddingBottom: bottom },
+        ]}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={[styles.dialog, { backgroundColor: colors.card }]}
+          contentContainerStyle={styles.content}
+        >
+          <Heading>{title}</Heading>
+          <Text>{message}</Text>
+          <View style={styles.buttons}>
+            <Button title={cancelLabel} onPress={cancel} style={styles.button} />
+            <Button
+              title={confirmLabel}
+              look="danger"
+              onPress={() => answer(true)}
+              style={styles.button}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    marginVertical: space.lg,
+    borderRadius: radius.card,
+  },
+  content: { gap: space.md, padding: space.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+  button: { flexGrow: 1 },
+});

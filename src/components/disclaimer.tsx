@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+export function Disclaimer(): ReactElement {
+  return (
+    <View style={styles.disclaimer}>
+      <Icon name="info" color="muted" size={16} />
+      <Text variant="small" color="muted">
+        Label instructions take priority.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disclaimer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.xs,
+  },
+});

@@ -1,0 +1,24 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+import type { ListProps } from './list';
+
+/** By default FlashList holds the first row still, which would hide a new row above it. */
+const SHOW_NEW_ROWS = { disabled: true };
+
+export default function AppFlashList<Item>(props: ListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: space.lg } });

@@ -1,0 +1,90 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  Keyboard,
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { radius, space, TOUCH_TARGET } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+import { useTypeStyle } from './text';
+
+export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
+  /** What a screen reader says. */
+  label: string;
+  /** Large figures and the decimal keypad. */
+  numeric?: boolean;
+  isInvalid?: boolean;
+  prefix?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+const NUMERIC: TextInputProps = {
+  inputMode: 'decimal',
+  selectTextOnFocus: true,
+  autoCorrect: false,
+};
+
+/** A bare input in its frame. There is no `maxLength`, which would cut pasted text without a word. */
+export function InputBox({
+  label,
+  numeric,
+  isInvalid,
+  prefix,
+  style,
+  onBlur,
+  ...props
+}: InputBoxProps): ReactElement {
+  const colors = useColors();
+  const type = useTypeStyle(numeric ? 'figure' : 'body', 'text');
+  const [isFocused, setFocused] = useState(false);
+  const edge = isInvalid ? colors.danger : isFocused ? colors.accent : colors.edge;
+  const paint = {
+    backgroundColor: colors.card,
+    borderColor: edge,
+    boxShadow: isFocused ? `0 0 0 2px ${edge}` : undefined,
+  };
+
+  return (
+    <View style={[styles.frame, paint, style]}>
+      {prefix}
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        autoComplete="off"
+        // On iOS this also puts a Done button above the decimal keypad, which has no return key.
+        enterKeyHint={props.multiline ? undefined : 'done'}
+        onSubmitEditing={props.multiline ? undefined : Keyboard.dismiss}
+        placeholderTextColor={colors.muted}
+        {...(numeric ? NUMERIC : {})}
+        {...props}
+        {...type}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[type.style, styles.input, props.multiline && styles.multiline]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: space.md,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, padding: 0, paddingRight: space.sm },
+  multiline: { minHeight: 2 * TOUCH_TARGET, paddingVertical: space.md, textAlignVertical: 'top' },
+});

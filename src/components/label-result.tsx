@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { speakUnits } from '@/core/figure';
+import { explainLabel, type LabelOutcome } from '@/core/label-dose';
+import { speakRatios, writeRatio } from '@/core/ratio';
+import { locale } from '@/lib/locale';
+import { useAnnouncement } from '@/lib/use-announcement';
+import { useFontScale } from '@/theme/text-size';
+import { LINE_HEIGHT, space, textVariants } from '@/theme/tokens';
+import { useStacked } from '@/theme/use-stacked';
+
+import { Card } from './card';
+import { FittedText, useCardWidth, useFit } from './fitted-text';
+import { Spoken } from './spoken';
+import { Text } from './text';
+
+interface Props {
+  outcome: LabelOutcome;
+}
+
+function explain({ dose, problem }: LabelOutcome): string {
+  return dose ? explainLabel(dose, locale.mark) : problem;
+}
+
+/** The label sheet's pinned card. Very large text would fill the screen, so it then holds only the ratio. */
+export function LabelResult({ outcome }: Props): ReactElement {
+  const { dose } = outcome;
+  const isStacked = useStacked();
+  const text = `1 : ${dose ? writeRatio(dose.ratioTenths, locale.mark) : '—'}`;
+  const spoken = dose ? `Ratio ${speakRatios([dose.ratioTenths], locale.mark)}` : 'No ratio yet';
+  const fit = useFit(text, useCardWidth(), 44, 1.4);
+  useAnnouncement(`${spoken}. ${speakUnits(explain(outcome))}`);
+
+  return (
+    <Card color="resultCard" style={styles.card}>
+      <Spoken label={spoken}>
+        <FittedText testID="label-ratio" fit={fit}>
+          {text}
+        </FittedText>
+      </Spoken>
+      {!isStacked && <LabelExplanation outcome={outcome} />}
+    </Card>
+  );
+}
+
+export function LabelExplanation({ outcome }: Props): ReactElement {
+  const twoLines = Math.ceil(2 * textVariants.body.size * LINE_HEIGHT * useFontScale());
+  return <Text style={{ minHeight: twoLines }}>{explain(outcome)}</Text>;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: space.md, paddingBottom: space.xs, marginBottom: space.sm },
+});

@@ -1,0 +1,120 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, space, TOUCH_TARGET } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+import { Text } from './text';
+
+export interface PageProps {
+  title: string;
+  /** Controls before and after the title. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Goes between the title and `pinned`. */
+  lead?: ReactNode;
+  /** Stays at the top while the rest scrolls, so it is in view whichever field has the keypad. */
+  pinned?: ReactNode;
+  /** The children hold a list, which scrolls itself. */
+  isList?: boolean;
+  /** A tab bar is below, and keeps clear of the home bar itself. */
+  isTab?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Keeps a field that the keyboard focuses from landing under the pinned part. */
+const clearOfPinned = Platform.select({ web: { scrollPaddingTop: '30%' } as ViewStyle });
+
+/** Owns the safe areas, scrolling and the keyboard, for screens and sheets alike. */
+export function Page({
+  title,
+  leading,
+  trailing,
+  lead,
+  pinned,
+  isList,
+  isTab,
+  footer,
+  children,
+}: PageProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const frame = {
+    backgroundColor: useColors().background,
+    paddingTop: insets.top,
+    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const header = (
+    <View style={styles.header}>
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <Text variant="title" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+
+  return (
+    <View style={[styles.fill, frame]}>
+      {/* Android draws edge to edge and leaves the window its size. iOS insets the scroll view. */}
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'android' ? 'padding' : undefined}
+        style={[styles.fill, styles.column]}
+      >
+        {isList ? (
+          <>
+            <View style={styles.gutters}>
+              {header}
+              {lead}
+            </View>
+            <View style={styles.fill}>{children}</View>
+          </>
+        ) : (
+          <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={pinned ? [1] : undefined}
+            style={clearOfPinned}
+            contentContainerStyle={[styles.gutters, styles.end]}
+          >
+            <View>
+              {header}
+              {lead}
+            </View>
+            <View>{pinned}</View>
+            <View style={styles.body}>{children}</View>
+          </ScrollView>
+        )}
+        {footer}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  gutters: { paddingHorizontal: space.lg },
+  end: { paddingBottom: space.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    marginVertical: space.xs,
+  },
+  title: { flexGrow: 1, flexBasis: 200 },
+  leading: { marginLeft: -space.md },
+  trailing: { marginLeft: 'auto', marginRight: -space.md, maxWidth: '100%' },
+  body: { gap: space.sm },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, space } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+import { useStacked } from '@/theme/use-stacked';
+
+import { type ChoiceProps, RadioGroup, radioProps } from './radio-group';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Radio buttons drawn as a segmented control. They grow and wrap with the text. */
+export function RadioSegments<Value extends string>({
+  label,
+  options,
+  testID,
+  ...choice
+}: ChoiceProps<Value>): ReactElement {
+  const colors = useColors();
+  const isStacked = useStacked();
+  return (
+    <RadioGroup
+      label={label}
+      testID={testID}
+      style={[styles.track, { backgroundColor: colors.track }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === choice.selected;
+        return (
+          <Touchable
+            key={option.value}
+            {...radioProps(option, choice)}
+            style={[
+              styles.segment,
+              !isStacked && styles.equal,
+              isSelected && { backgroundColor: colors.card, borderColor: colors.edge },
+            ]}
+          >
+            <Text variant={isSelected ? 'strong' : 'body'}>{option.title}</Text>
+          </Touchable>
+        );
+      })}
+    </RadioGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  equal: { flexBasis: 0 },
+});

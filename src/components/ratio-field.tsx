@@ -1,0 +1,109 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { Keyboard, type TextInput, View } from 'react-native';
+
+import type { PartLetter } from '@/core/dilution';
+import { isVolume, type LabelDose, type LabelInputs, type LabelUnits } from '@/core/label-dose';
+import { writeCap } from '@/core/label-number';
+import { ratioNote, readRatio, writeRatio } from '@/core/ratio';
+import { doseTypedAsRatio } from '@/core/slip';
+import { locale } from '@/lib/locale';
+
+import { Button } from './button';
+import { deferred } from './deferred';
+import { SlipPrompt } from './slip-prompt';
+import { Text } from './text';
+import { TextField } from './text-field';
+
+const LabelSheet = deferred(() => import('./label-sheet'));
+
+/** What the screen that holds a ratio field gives it, whichever part it is for. */
+export interface RatioFieldHost {
+  onChangeText: (part: PartLetter, text: string) => void;
+  /** Called after `onChangeText` when the ratio came from the label sheet. */
+  onLabelDose: (part: PartLetter, dose: LabelDose, units: LabelUnits) => void;
+  labelUnits: LabelUnits;
+  capMl: number | null;
+  isSubmitted?: boolean;
+  testIDPrefix?: string;
+}
+
+interface Props extends RatioFieldHost {
+  part: PartLetter;
+  isOnlyPart: boolean;
+  text: string;
+  help?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function RatioField({ part, isOnlyPart, text, help, ref, ...host }: Props): ReactElement {
+  const { mark } = locale;
+  const [typed, setTyped] = useState<string>();
+  const [sheet, setSheet] = useState<LabelInputs | null>(null);
+  const slip = text === typed ? doseTypedAsRatio(text, mark) : null;
+  const slipText = slip === null ? '' : writeRatio(slip, mark);
+
+  function openSheet(doseText: string): void {
+    const { doseUnit, waterUnit } = host.labelUnits;
+    Keyboard.dismiss();
+    setSheet({
+      doseText,
+      // A dose that was typed as a ratio says nothing of its water, so the sheet must ask for it.
+      doseUnit: doseText && !isVolume(doseUnit) ? 'ml' : doseUnit,
+      waterText: '',
+      waterUnit,
+      capText: writeCap(host.capMl, mark),
+    });
+  }
+
+  const fromLabel = (
+    <Button
+      title="From label"
+      label={isOnlyPart ? 'From label' : `From label, part ${part}`}
+      look={isOnlyPart ? 'outline' : 'plain'}
+      testID={part === 'A' ? 'label-open' : 'label-open-b'}
+      onPress={() => openSheet('')}
+    />
+  );
+
+  return (
+    <View>
+      <TextField
+        numeric
+        ref={ref}
+        testID={`${host.testIDPrefix ?? ''}ratio-${part.toLowerCase()}`}
+        title={isOnlyPart ? 'Ratio' : `Ratio ${part}`}
+        prefix={
+          <Text variant="heading" color="muted" aria-hidden>
+            1 :
+          </Text>
+        }
+        value={text}
+        onChangeText={(next) => {
+          setTyped(next);
+          host.onChangeText(part, next);
+        }}
+        note={ratioNote(readRatio(text, mark), mark)}
+        help={help}
+        isSubmitted={host.isSubmitted}
+        beside={isOnlyPart && fromLabel}
+      />
+      <SlipPrompt
+        question={slipText && `That is very strong. Is ${slipText} the dose on the label?`}
+        onPress={() => openSheet(slipText)}
+      />
+      {!isOnlyPart && fromLabel}
+      {sheet && (
+        <LabelSheet
+          initial={sheet}
+          onClose={() => setSheet(null)}
+          onApply={(dose, units) => {
+            setSheet(null);
+            setTyped(undefined);
+            host.onChangeText(part, writeRatio(dose.ratioTenths, mark));
+            host.onLabelDose(part, dose, units);
+          }}
+        />
+      )}
+    </View>
+  );
+}

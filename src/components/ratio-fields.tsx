@@ -1,0 +1,80 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import {
+  MIX_TYPES,
+  type MixType,
+  PART_LETTERS,
+  type PartLetter,
+  TYPE_NAMES,
+} from '@/core/dilution';
+import { ratioHelp } from '@/core/ratio-help';
+import { RATIO_FIELD, type RatioInputs, readRatios } from '@/core/ratio-inputs';
+import { locale } from '@/lib/locale';
+import { space } from '@/theme/tokens';
+import { useStacked } from '@/theme/use-stacked';
+
+import { ErrorText } from './error-text';
+import { RatioField, type RatioFieldHost } from './ratio-field';
+import { Segmented } from './segmented';
+import { Text } from './text';
+
+const TYPE_OPTIONS = MIX_TYPES.map((value) => ({ value, title: TYPE_NAMES[value] }));
+
+interface Props extends RatioFieldHost {
+  inputs: RatioInputs;
+  onChangeType: (type: MixType) => void;
+  refs?: Record<PartLetter, Ref<TextInput>>;
+}
+
+/** The type switch and one or two ratio fields, the same on Calculate and in the editor. */
+export function RatioFields({ inputs, onChangeType, refs, ...host }: Props): ReactElement {
+  const isSingle = inputs.type === 'single';
+  const isSideBySide = !useStacked();
+  const parts = isSingle ? PART_LETTERS.slice(0, 1) : PART_LETTERS;
+  const ratios = readRatios(inputs, locale.mark);
+  const help = ratioHelp(ratios, locale.mark);
+
+  return (
+    <>
+      <Segmented
+        label="Type"
+        testID={`${host.testIDPrefix ?? ''}type`}
+        options={TYPE_OPTIONS}
+        selected={inputs.type}
+        onSelect={onChangeType}
+      />
+      <View>
+        <View style={isSideBySide && styles.row}>
+          {parts.map((part) => (
+            <View key={part} style={isSideBySide && styles.column}>
+              <RatioField
+                {...host}
+                ref={refs?.[part]}
+                part={part}
+                isOnlyPart={isSingle}
+                help={isSingle ? help : undefined}
+                text={inputs[RATIO_FIELD[part]]}
+              />
+            </View>
+          ))}
+        </View>
+        {!isSingle && <PairNote isTooLow={ratios.status === 'too-low'} help={help} />}
+      </View>
+    </>
+  );
+}
+
+function PairNote({ isTooLow, help }: { isTooLow: boolean; help: string }): ReactElement {
+  if (isTooLow) return <ErrorText>Ratios too low for this amount. Raise a ratio.</ErrorText>;
+  return (
+    <Text variant="small" color="muted">
+      {help}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  column: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { IconButton } from './button';
+import { Page, type PageProps } from './page';
+import { ToastHost } from './toast-host';
+
+/** In a browser, the tabs behind this one would otherwise still take keyboard focus. */
+const hidden = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+
+/** A route's page. Toasts show at the foot of whichever screen is in front. */
+export function Screen(props: Omit<PageProps, 'footer'>): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <View role="main" style={[styles.screen, !isFocused && hidden]}>
+      <Page {...props} footer={isFocused && <ToastHost />} />
+    </View>
+  );
+}
+
+/** A screen that was opened from a link has nothing behind it, and goes to Calculate. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function BackButton(): ReactElement {
+  return <IconButton icon="arrow-left" label="Back" onPress={goBack} />;
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

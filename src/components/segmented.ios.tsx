@@ -1,0 +1,38 @@
+import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import type { ReactElement } from 'react';
+
+import { useFontScale } from '@/theme/text-size';
+import { textVariants, TOUCH_TARGET } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+import { useStacked } from '@/theme/use-stacked';
+
+import type { ChoiceProps } from './radio-group';
+import { RadioSegments } from './radio-segments';
+
+/** The system's own control, until text is so large that segments must wrap, which it cannot. */
+export function Segmented<Value extends string>(props: ChoiceProps<Value>): ReactElement {
+  const { label, options, selected, onSelect, testID } = props;
+  const colors = useColors();
+  const font = {
+    fontSize: Math.round(textVariants.body.size * useFontScale()),
+    color: colors.text,
+  };
+  if (useStacked()) return <RadioSegments {...props} />;
+
+  return (
+    <SegmentedControl
+      testID={testID}
+      accessibilityLabel={label}
+      values={options.map(({ title }) => title)}
+      selectedIndex={options.findIndex(({ value }) => value === selected)}
+      onChange={({ nativeEvent }) => {
+        const option = options[nativeEvent.selectedSegmentIndex];
+        if (option) onSelect(option.value);
+      }}
+      fontStyle={font}
+      activeFontStyle={font}
+      tintColor={colors.card}
+      style={{ height: TOUCH_TARGET }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useFonts } from '@/theme/fonts';
+import { textSize } from '@/theme/text-size';
+import { type TextVariant, textVariants } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+const sizes = StyleSheet.create(
+  Object.fromEntries(Object.entries(textVariants).map(([name, spec]) => [name, textSize(spec)])),
+);
+
+/** The props that set a `Text` or a `TextInput` in one of the app's type styles. */
+export function useTypeStyle(
+  variant: TextVariant,
+  color: ColorName,
+): { style: (TextStyle | undefined)[]; maxFontSizeMultiplier: number } {
+  const { weight, maxScale } = textVariants[variant];
+  return {
+    style: [sizes[variant], useFonts()[weight], { color: useColors()[color] }],
+    maxFontSizeMultiplier: maxScale,
+  };
+}
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactElement {
+  const type = useTypeStyle(variant, color);
+  return <NativeText {...props} {...type} style={[type.style, styles.text, style]} />;
+}
+
+/** A section's title, one level under the screen's. */
+export function Heading({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="heading" role="heading" aria-level={2}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Text wraps in a row, where it would otherwise push its neighbours off the screen.
+  text: { flexShrink: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { hideToast, type Toast, useToasts } from '@/lib/toast';
+import { radius, space, TOUCH_TARGET } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+import { IconButton } from './button';
+import { Rise } from './rise';
+import { Alert } from './spoken';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Toasts take room of their own under the content, so they never cover a control. */
+export function ToastHost(): ReactElement | null {
+  const { toasts } = useToasts();
+  if (toasts.length === 0) return null;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.host}
+      contentContainerStyle={styles.stack}
+    >
+      {toasts.map((toast) => (
+        <Rise key={toast.topic}>
+          <ToastView toast={toast} />
+        </Rise>
+      ))}
+    </ScrollView>
+  );
+}
+
+function ToastView({ toast: { topic, message, action, waits } }: { toast: Toast }): ReactElement {
+  return (
+    <View style={[styles.toast, { backgroundColor: useColors().text }]}>
+      <Alert
+        message={action ? `${message}. ${action.label} is available.` : message}
+        style={styles.message}
+      >
+        <Text color="background">{message}</Text>
+      </Alert>
+      {action && (
+        <Touchable label={action.label} onPress={action.run} style={styles.action}>
+          <Text variant="strong" color="background">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {waits && (
+        <IconButton icon="x" color="background" label="Dismiss" onPress={() => hideToast(topic)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  stack: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    minHeight: TOUCH_TARGET,
+    borderRadius: radius.control,
+  },
+  message: { flexGrow: 1, flexBasis: 160, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  action: { paddingHorizontal: space.lg },
+});

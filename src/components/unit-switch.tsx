@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import type { Unit } from '@/core/amount';
+
+import type { ChoiceProps, Option } from './radio-group';
+import { Segmented } from './segmented';
+
+const OPTIONS: Option<Unit>[] = [
+  { value: 'ml', title: 'ml', label: 'ml, millilitres' },
+  { value: 'L', title: 'L', label: 'L, litres' },
+];
+
+export function UnitSwitch(props: Omit<ChoiceProps<Unit>, 'options'>): ReactElement {
+  return <Segmented {...props} options={OPTIONS} />;
+}

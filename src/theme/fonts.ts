@@ -1,0 +1,23 @@
+import { isLoaded, loadAsync } from 'expo-font';
+import type { TextStyle } from 'react-native';
+import { create } from 'zustand';
+
+export type Fonts = Record<'regular' | 'bold' | 'icons', TextStyle>;
+
+const BUNDLED: Fonts = {
+  regular: { fontFamily: 'Figtree-Regular' },
+  bold: { fontFamily: 'Figtree-Bold' },
+  icons: { fontFamily: 'Feather' },
+};
+const SYSTEM: Fonts = { regular: {}, bold: { fontWeight: '700' }, icons: { opacity: 0 } };
+
+/** A release has its fonts built in. Expo Go loads them, and shows the system's meanwhile. */
+export const useFonts: () => Fonts = create<Fonts>((set) => {
+  if (isLoaded('Figtree-Regular')) return BUNDLED;
+  void loadAsync({
+    'Figtree-Regular': require('../../public/fonts/Figtree-Regular.ttf') as number,
+    'Figtree-Bold': require('../../public/fonts/Figtree-Bold.ttf') as number,
+    Feather: require('../../public/fonts/Feather.ttf') as number,
+  }).then(() => set(BUNDLED));
+  return SYSTEM;
+});

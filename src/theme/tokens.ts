@@ -1,0 +1,25 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radius = { control: 12, card: 16, pill: 24 };
+
+/** The smallest side of anything that can be tapped. */
+export const TOUCH_TARGET = 48;
+/** On tablets and desktops the app stays a column. */
+export const MAX_CONTENT_WIDTH = 560;
+/** From this text scale on, what stood side by side is stacked. */
+export const STACK_FROM_SCALE = 1.5;
+
+export const LINE_HEIGHT = 1.3;
+
+/** Reading text grows all the way. Type that starts out large stops at `maxScale`, as the system's does. */
+export const textVariants = {
+  title: { size: 24, weight: 'bold', maxScale: 1.75 },
+  figure: { size: 22, weight: 'bold', maxScale: 2.2 },
+  heading: { size: 18, weight: 'bold', maxScale: 2.6 },
+  strong: { size: 16, weight: 'bold', maxScale: 3.6 },
+  body: { size: 16, weight: 'regular', maxScale: 3.6 },
+  label: { size: 14, weight: 'bold', maxScale: 3.6 },
+  small: { size: 14, weight: 'regular', maxScale: 3.6 },
+  tab: { size: 13, weight: 'regular', maxScale: 1.5 },
+} as const;
+
+export type TextVariant = keyof typeof textVariants;
