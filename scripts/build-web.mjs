@@ -1,0 +1,54 @@
+// Writes the installable web app: node scripts/build-web.mjs [folder] [options for expo export]
+// BASE_PATH=/feed builds it for a sub-path.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { generateSW } from 'workbox-build';
+
+const [folder = 'dist', ...exportOptions] = process.argv.slice(2);
+const basePath = (process.env.BASE_PATH ?? '')
+  .split('/')
+  .filter(Boolean)
+  .map((part) => `/${part}`)
+  .join('');
+
+execFileSync(
+  process.execPath,
+  ['scripts/expo.mjs', 'export', '--platform', 'web', '--output-dir', folder, ...exportOptions],
+  { stdio: 'inherit', env: { ...process.env, BASE_PATH: basePath } },
+);
+rmSync(join(folder, 'metadata.json'));
+
+const registration = `<script>addEventListener('load', () => navigator.serviceWorker?.register('sw.js'))</script>`;
+const page = readFileSync(join(folder, 'index.html'), 'utf8')
+  .replace('<base href="/" />', `<base href="${basePath}/" />`)
+  .replace('</body>', `${registration}</body>`);
+writeFileSync(join(folder, 'index.html'), page);
+
+// The worker waits until every open page has closed, so no page loses its code to an update.
+const { count, warnings } = await generateSW({
+  globDirectory: folder,
+  globPatterns: ['**/*'],
+  globIgnores: ['**/*.map'],
+  swDest: join(folder, 'sw.js'),
+  maximumFileSizeToCacheInBytes: 8_000_000,
+  navigateFallback: 'index.html',
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+// With a page for each route, a link works on any static host, with no rewrite rules.
+const routes = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx'))
+  .map((file) => basename(file, '.tsx'))
+  .filter((name) => /^[a-z]/.test(name) && name !== 'index');
+for (const route of routes) {
+  mkdirSync(join(folder, route));
+  writeFileSync(join(folder, route, 'index.html'), page);
+}
+writeFileSync(join(folder, '404.html'), page);
+
+console.log(`${folder} is ready, with ${count} files kept for offline use.`);

@@ -1,0 +1,1 @@
+export { CalculateScreen as default } from '@/features/calculate/calculate-screen';

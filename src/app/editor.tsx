@@ -1,0 +1,3 @@
+import { deferred } from '@/components/deferred';
+
+export default deferred(() => import('@/features/fertilizers/editor-screen'));

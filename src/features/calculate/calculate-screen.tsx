@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { Disclaimer } from '@/components/disclaimer';
+import { Screen } from '@/components/screen';
+import { StorageNotice } from '@/components/storage-notice';
+import { DOCUMENTS } from '@/features/data/documents';
+
+import { AmountField } from './amount-field';
+import { BatchSizes } from './batch-sizes';
+import { DoseHeadline } from './dose-headline';
+import { DraftRatios } from './draft-ratios';
+import { FertilizerChip } from './fertilizer-chip';
+import { ResultDetails } from './result-details';
+import { SaveButtons } from './save-buttons';
+import { StrengthChips } from './strength-chips';
+
+/** Each part subscribes to its own slice of the draft, so a keystroke renders only what it changes. */
+export function CalculateScreen(): ReactElement {
+  return (
+    <Screen
+      isTab
+      title="Calculate"
+      trailing={
+        <IconButton
+          icon="settings"
+          label="Settings"
+          testID="open-settings"
+          onPress={() => router.navigate('/settings')}
+        />
+      }
+      lead={
+        <>
+          {DOCUMENTS.map((document) => (
+            <StorageNotice key={document.key} document={document} />
+          ))}
+          <FertilizerChip />
+        </>
+      }
+      pinned={<DoseHeadline />}
+    >
+      <ResultDetails />
+      <View>
+        <AmountField />
+        <BatchSizes />
+      </View>
+      <DraftRatios />
+      <StrengthChips />
+      <SaveButtons />
+      <Disclaimer />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/button';
+import { evaluate } from '@/core/draft';
+import { readRatios } from '@/core/ratio-inputs';
+import { useDraft } from '@/features/data/draft';
+import { saveToHistory } from '@/features/data/history';
+import { locale } from '@/lib/locale';
+
+export function SaveButtons(): ReactElement {
+  const hasResult = useDraft((draft) => evaluate(draft, locale.mark).mix !== null);
+  const isNewFertilizer = useDraft(
+    (draft) => draft.presetId === null && readRatios(draft, locale.mark).status === 'ok',
+  );
+  return (
+    <>
+      <Button
+        title="Save to history"
+        look="primary"
+        testID="save-to-history"
+        disabled={!hasResult}
+        onPress={() => {
+          // The keypad would hide the toast.
+          Keyboard.dismiss();
+          void saveToHistory();
+        }}
+      />
+      {isNewFertilizer && (
+        <Button
+          title="Save as fertilizer"
+          onPress={() => router.navigate('/editor?from=calculate')}
+        />
+      )}
+    </>
+  );
+}

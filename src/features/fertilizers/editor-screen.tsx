@@ -1,0 +1,50 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { writeCap } from '@/core/label-number';
+import type { Preset } from '@/core/preset';
+import { BLANK_FORM, formOf, type PresetForm } from '@/core/preset-form';
+import { presetsDocument } from '@/features/data/documents';
+import { selectPreset, useDraft } from '@/features/data/draft';
+import { usePreset } from '@/features/data/presets';
+import { newId } from '@/lib/id';
+import { locale } from '@/lib/locale';
+
+import { MissingPreset } from './missing-preset';
+import { PresetEditor } from './preset-editor';
+
+function formOfDraft(): PresetForm {
+  const { type, ratioAText, ratioBText, capMl } = useDraft.getState();
+  return { ...BLANK_FORM, type, ratioAText, ratioBText, capText: writeCap(capMl, locale.mark) };
+}
+
+/** `?id=` edits a user preset, and `?from=calculate` starts from the manual calculation. */
+export default function EditorScreen(): ReactElement {
+  const { id, from } = useLocalSearchParams<{ id?: string; from?: string }>();
+  const isFromCalculate = from === 'calculate';
+  const isLoading = presetsDocument.useStore(({ status }) => status === 'loading');
+  const stored = usePreset(id);
+
+  // Taken once, so that a change from another tab cannot pull the form from under the user.
+  const [start, setStart] = useState<{ id: string; form: PresetForm } | null>(null);
+  if (!start && stored?.source === 'user')
+    setStart({ id: stored.id, form: formOf(stored, locale.mark) });
+  if (!start && id === undefined && !isLoading) {
+    setStart({ id: newId(), form: isFromCalculate ? formOfDraft() : BLANK_FORM });
+  }
+  if (!start) return <MissingPreset />;
+
+  function onSaved(preset: Preset): void {
+    if (isFromCalculate) selectPreset(preset);
+    router.dismissTo(isFromCalculate ? '/' : '/fertilizers');
+  }
+
+  return (
+    <PresetEditor
+      title={id ? 'Edit fertilizer' : 'New fertilizer'}
+      id={start.id}
+      initial={start.form}
+      onSaved={onSaved}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/empty-state';
+import { BackButton, Screen } from '@/components/screen';
+import { StorageNotice } from '@/components/storage-notice';
+import { presetsDocument } from '@/features/data/documents';
+
+/** Stands in while the presets are being read, and when the one asked for is not among them. */
+export function MissingPreset(): ReactElement {
+  const isReady = presetsDocument.useStore(({ status }) => status === 'ready');
+  return (
+    <Screen title="Fertilizer" leading={<BackButton />}>
+      <StorageNotice document={presetsDocument} />
+      {isReady && <EmptyState>This fertilizer is no longer here.</EmptyState>}
+    </Screen>
+  );
+}

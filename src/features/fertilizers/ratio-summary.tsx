@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { Text } from '@/components/text';
+import { TYPE_NAMES } from '@/core/dilution';
+import { showRatios, speakRatios } from '@/core/ratio';
+import { type StoredRatios, tenthsOf } from '@/core/stored-ratios';
+import { locale } from '@/lib/locale';
+import { space, type TextVariant } from '@/theme/tokens';
+
+export function speakSummary(ratios: StoredRatios): string {
+  return `${TYPE_NAMES[ratios.type]}, ${speakRatios(tenthsOf(ratios), locale.mark)}`;
+}
+
+/** A preset's type badge and ratios. */
+export function RatioSummary({
+  ratios,
+  variant = 'small',
+}: {
+  ratios: StoredRatios;
+  variant?: TextVariant;
+}): ReactElement {
+  return (
+    <View style={styles.summary}>
+      <Badge>{TYPE_NAMES[ratios.type]}</Badge>
+      <Text variant={variant}>{showRatios(tenthsOf(ratios), locale.mark)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

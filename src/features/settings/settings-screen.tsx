@@ -1,0 +1,81 @@
+import Constants from 'expo-constants';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { BackButton, Screen } from '@/components/screen';
+import { StorageNotice } from '@/components/storage-notice';
+import { Heading, Text } from '@/components/text';
+import { UnitSwitch } from '@/components/unit-switch';
+import { displayStep } from '@/core/figure';
+import { settingsDocument } from '@/features/data/documents';
+import { deleteAllData, setDefaultUnit } from '@/features/data/preferences';
+import { resetBuiltinPresets } from '@/features/data/presets';
+import { useSettings } from '@/features/data/settings';
+import { confirm } from '@/lib/confirm';
+import { locale } from '@/lib/locale';
+
+function askToDeleteAll(): void {
+  confirm({
+    title: 'Delete all your data?',
+    message:
+      'Your fertilizers, history and settings will be deleted. The built-in presets stay. This cannot be undone.',
+    confirmLabel: 'Delete',
+    onConfirm: () => void deleteAllData(),
+  });
+}
+
+export default function SettingsScreen(): ReactElement {
+  const defaultUnit = useSettings((settings) => settings.defaultUnit);
+  return (
+    <Screen title="Settings" leading={<BackButton />}>
+      <StorageNotice document={settingsDocument} />
+      <Section title="Default unit">
+        <UnitSwitch
+          label="Default unit"
+          testID="default-unit"
+          selected={defaultUnit}
+          onSelect={(unit) => void setDefaultUnit(unit)}
+        />
+      </Section>
+      <Section title="Rounding display">
+        <Text>Results are rounded to {displayStep(defaultUnit, locale.mark)}.</Text>
+      </Section>
+      <Section title="Disclaimer">
+        <Text>
+          Label instructions take priority over any ratio in this app. Results are for reference
+          only. The maker of this app accepts no liability for harm to plants.
+        </Text>
+      </Section>
+      <Section title="Trademarks">
+        <Text>
+          Product names are trademarks of their owners, and appear only to identify the products.
+          This app has no affiliation with their makers.
+        </Text>
+      </Section>
+      <Section title="Privacy">
+        <Text>
+          This app collects no data. What you enter stays on this device. There are no ads, accounts
+          or tracking.
+        </Text>
+      </Section>
+      <Section title="Your data">
+        <Button title="Reset built-in presets" onPress={() => void resetBuiltinPresets()} />
+        <Button title="Delete all my data" look="danger" onPress={askToDeleteAll} />
+      </Section>
+      <Text variant="small" color="muted">
+        Version {Constants.expoConfig?.version}. Set in Figtree (SIL Open Font License), with
+        Feather icons (MIT License).
+      </Text>
+    </Screen>
+  );
+}
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Card>
+      <Heading>{title}</Heading>
+      {children}
+    </Card>
+  );
+}

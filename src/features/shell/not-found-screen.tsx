@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen title="Page not found">
+      <Button title="Go to Calculate" look="primary" onPress={() => router.replace('/')} />
+    </Screen>
+  );
+}

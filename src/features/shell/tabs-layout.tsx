@@ -1,0 +1,70 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useFonts } from '@/theme/fonts';
+import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+const TABS: { route: string; title: string; icon: IconName }[] = [
+  { route: 'index', title: 'Calculate', icon: 'droplet' },
+  { route: 'fertilizers', title: 'Fertilizers', icon: 'list' },
+  { route: 'history', title: 'History', icon: 'clock' },
+];
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+/** The stock bar has a fixed height, which clips enlarged labels. */
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const colors = useColors();
+  const fonts = useFonts();
+  const paint = {
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <View role="navigation" style={[styles.bar, paint]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, title, icon }) => {
+          const isSelected = state.routes[state.index]?.name === route;
+          const color = isSelected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={route}
+              role="tab"
+              label={title}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+            >
+              <Icon name={icon} color={color} />
+              <Text variant="tab" color={color} style={isSelected && fonts.bold}>
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  tab: { flex: 1, gap: 2, paddingTop: 8, paddingBottom: 6 },
+});

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+
+import { writeDocument } from '@/lib/document-format';
+import { locale } from '@/lib/locale';
+
+import { disk } from '../memory-storage';
+import { entries } from '../records';
+import {
+  button,
+  choose,
+  confirmWith,
+  launch,
+  mixHyponex,
+  openTab,
+  results,
+  tap,
+  type,
+  valueOf,
+  wait,
+} from './app';
+
+test('a comma phone gets commas, in figures and in fields', async () => {
+  const mark = jest.replaceProperty(locale, 'mark', ',');
+  await launch();
+  await mixHyponex();
+  await type('amount', '4500');
+  await choose('unit', 'L');
+  expect([valueOf('amount'), ...results()]).toEqual(['4,5', '0,009 L', '4,491 L', '4,500 L']);
+  mark.restore();
+});
+
+test('number fields select their text, and have a decimal keypad with a Done key', async () => {
+  await launch();
+  for (const testID of ['amount', 'ratio-a']) {
+    expect(screen.getByTestId(testID).props).toMatchObject({
+      inputMode: 'decimal',
+      enterKeyHint: 'done',
+      selectTextOnFocus: true,
+    });
+  }
+});
+
+test('the label sheet fills in the ratio, and the back button closes it', async () => {
+  await launch();
+  await tap(screen.getByTestId('label-open'));
+  await tap(button('½, one half'));
+  await choose('label-dose-unit', 'tsp');
+  await type('label-water', '1');
+  await choose('label-water-unit', 'US gal');
+  await tap(screen.getByTestId('label-apply'));
+  expect(valueOf('ratio-a')).toBe('1536');
+
+  await tap(screen.getByTestId('label-open'));
+  await act(async () =>
+    screen.UNSAFE_root.find(({ props }) => props.onRequestClose).props.onRequestClose(),
+  );
+  expect(screen.queryByTestId('label-dose')).toBeNull();
+});
+
+test('going back from a changed editor asks first', async () => {
+  await launch();
+  await openTab('Fertilizers');
+  await tap(screen.getByTestId('add-preset'));
+  await type('editor-name', 'Half done');
+  await act(async () => router.back());
+  await tap(button('Keep editing'));
+  expect(valueOf('editor-name')).toBe('Half done');
+  await act(async () => router.back());
+  await confirmWith('Discard');
+  expect(screen).toHavePathname('/fertilizers');
+});
+
+test('a failed save keeps the form, and the message is announced', async () => {
+  const message = 'Could not save. Free some space and try again.';
+  await launch();
+  await openTab('Fertilizers');
+  await tap(screen.getByTestId('add-preset'));
+  await type('editor-name', 'Feed');
+  await type('editor-ratio-a', '250');
+  disk.fails = (operation) => operation === 'set';
+  await tap(screen.getByTestId('editor-save'));
+  await wait(1000);
+  expect(screen.getByText(message)).toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall[0]).toBe(message);
+  expect(valueOf('editor-name')).toBe('Feed');
+});
+
+test('a failed read is not shown as an empty history, and can be retried', async () => {
+  disk.values.set('dilution.history', writeDocument(entries(1)));
+  disk.fails = (operation) => operation === 'get';
+  await launch();
+  await mixHyponex();
+  expect(results()[0]).toBe('4.0 ml');
+  await openTab('History');
+  expect(screen.queryByText('Saved calculations appear here.')).toBeNull();
+  disk.fails = () => false;
+  await tap(button('Retry reading history'));
+  expect(screen.getByTestId('history-row')).toBeVisible();
+});
+
+test('the calculator works while storage stalls', async () => {
+  const release = disk.stall();
+  await launch();
+  await mixHyponex();
+  expect(results()[0]).toBe('4.0 ml');
+  release();
+  await wait();
+  expect(results()[0]).toBe('4.0 ml');
+});

@@ -1,0 +1,56 @@
+import { screen } from 'expo-router/testing-library';
+
+import { launch, mixHyponex, openTab, tap, type, wait } from './app';
+
+const mockEvaluated = new Set();
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
+  mockEvaluated.add('swipe');
+  return jest.requireActual('react-native-gesture-handler/ReanimatedSwipeable');
+});
+jest.mock('@/components/rise-reanimated', () => {
+  mockEvaluated.add('toast animation');
+  return jest.requireActual('@/components/rise-reanimated');
+});
+
+const mockRendered = [];
+jest.mock('@/components/text', () => {
+  const actual = jest.requireActual('@/components/text');
+  function Text(props) {
+    mockRendered.push(props.children);
+    return actual.Text(props);
+  }
+  return { ...actual, Text };
+});
+
+test('the animation libraries wait for the first toast and for History', async () => {
+  await launch();
+  await mixHyponex();
+  expect([...mockEvaluated]).toEqual([]);
+  await tap(screen.getByTestId('save-to-history'));
+  await openTab('History');
+  expect([...mockEvaluated]).toEqual(['toast animation', 'swipe']);
+});
+
+test('a keystroke renders the card and its field, and nothing of another tab', async () => {
+  await launch();
+  await mixHyponex();
+  await tap(screen.getByTestId('save-to-history'));
+  await openTab('History');
+  await openTab('Calculate');
+  await type('amount', '300');
+  await wait(6000);
+
+  mockRendered.length = 0;
+  await type('amount', '3001');
+  await wait(1000);
+  const words = mockRendered.map((text) => text.replace(/\s/g, ' ').trim()).filter(Boolean);
+  expect(new Set(words)).toEqual(
+    new Set([
+      'That is 1¼ tsp of 5 ml. Top up to 3.001 L.',
+      'Part A',
+      'Water',
+      'Total',
+      'Target amount',
+    ]),
+  );
+});
