@@ -19,11 +19,7 @@ export function Chip({ title, isSelected = false, style, ...props }: Props): Rea
     : { backgroundColor: colors.card, borderColor: colors.hairline };
   return (
     <Touchable {...props} style={[styles.chip, paint, style]}>
-      <Text
-        variant={isSelected ? 'strong' : 'body'}
-        color={isSelected ? 'onAccent' : 'text'}
-        style={styles.title}
-      >
+      <Text isBold={isSelected} color={isSelected ? 'onAccent' : 'text'} style={styles.title}>
         {title}
       </Text>
     </Touchable>

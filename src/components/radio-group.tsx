@@ -1,5 +1,7 @@
-import type { KeyboardEvent, ReactElement } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { choiceKeys } from './choice-keys';
 
 export interface Option<Value> {
   value: Value;
@@ -17,31 +19,8 @@ export interface ChoiceProps<Value> {
   testID?: string;
 }
 
-const STEPS: Record<string, number> = {
-  ' ': 0,
-  ArrowLeft: -1,
-  ArrowUp: -1,
-  ArrowRight: 1,
-  ArrowDown: 1,
-};
-
-/** React Native for Web presses a radio only on Enter. People expect Space and the arrows. */
-function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-  const radios = Array.from(event.currentTarget.querySelectorAll<HTMLElement>('[role=radio]'));
-  const focused = radios.findIndex((radio) => radio === event.target);
-  const step = STEPS[event.key];
-  if (step === undefined || focused === -1) return;
-
-  event.preventDefault();
-  const next = radios[(focused + step + radios.length) % radios.length];
-  next?.focus();
-  next?.click();
-}
-
-const keyboardProps: object = Platform.OS === 'web' ? { onKeyDown } : {};
-
 export function RadioGroup({ label, ...props }: ViewProps & { label: string }): ReactElement {
-  return <View role="radiogroup" aria-label={label} {...keyboardProps} {...props} />;
+  return <View role="radiogroup" aria-label={label} {...choiceKeys} {...props} />;
 }
 
 /** What makes a `Touchable` one of a group's choices. */

@@ -36,7 +36,7 @@ export function RadioSegments<Value extends string>({
               isSelected && { backgroundColor: colors.card, borderColor: colors.edge },
             ]}
           >
-            <Text variant={isSelected ? 'strong' : 'body'}>{option.title}</Text>
+            <Text isBold={isSelected}>{option.title}</Text>
           </Touchable>
         );
       })}

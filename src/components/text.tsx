@@ -15,10 +15,11 @@ const sizes = StyleSheet.create(
 export function useTypeStyle(
   variant: TextVariant,
   color: ColorName,
+  isBold = false,
 ): { style: (TextStyle | undefined)[]; maxFontSizeMultiplier: number } {
   const { weight, maxScale } = textVariants[variant];
   return {
-    style: [sizes[variant], useFonts()[weight], { color: useColors()[color] }],
+    style: [sizes[variant], useFonts()[isBold ? 'bold' : weight], { color: useColors()[color] }],
     maxFontSizeMultiplier: maxScale,
   };
 }
@@ -26,10 +27,18 @@ export function useTypeStyle(
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
+  /** Bold at the variant's own size, as for a selected choice. */
+  isBold?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactElement {
-  const type = useTypeStyle(variant, color);
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isBold,
+  style,
+  ...props
+}: Props): ReactElement {
+  const type = useTypeStyle(variant, color, isBold);
   return <NativeText {...props} {...type} style={[type.style, styles.text, style]} />;
 }
 

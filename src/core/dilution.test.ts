@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BLANK_DRAFT, evaluate } from './draft';
 import { figure, mixFigures, speakUnits } from './figure';

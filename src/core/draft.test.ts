@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readAmount, writeAmount } from './amount';
 import { BUILTIN_PRESETS } from './builtin-presets';

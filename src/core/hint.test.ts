@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { moreSizes, recentSizes, showBatch, sizeRow } from './batch-size';
 import { hintFor } from './hint';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { AMOUNT, amountNote, readAmount, typedUnit, writeAmount } from './amount';
 import { readCap, readLabelNumber, writeCap } from './label-number';

@@ -10,12 +10,12 @@ export const STACK_FROM_SCALE = 1.5;
 
 export const LINE_HEIGHT = 1.3;
 
-/** Reading text grows all the way. Type that starts out large stops at `maxScale`, as the system's does. */
+/** Reading text grows all the way. Headings and buttons stop where a word still fits a small phone. */
 export const textVariants = {
-  title: { size: 24, weight: 'bold', maxScale: 1.75 },
-  figure: { size: 22, weight: 'bold', maxScale: 2.2 },
+  title: { size: 24, weight: 'bold', maxScale: 2 },
+  figure: { size: 22, weight: 'bold', maxScale: 2.6 },
   heading: { size: 18, weight: 'bold', maxScale: 2.6 },
-  strong: { size: 16, weight: 'bold', maxScale: 3.6 },
+  strong: { size: 16, weight: 'bold', maxScale: 2.6 },
   body: { size: 16, weight: 'regular', maxScale: 3.6 },
   label: { size: 14, weight: 'bold', maxScale: 3.6 },
   small: { size: 14, weight: 'regular', maxScale: 3.6 },

@@ -5,7 +5,7 @@ import { launch, mixHyponex, openTab, tap, type, wait } from './app';
 const mockEvaluated = new Set();
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
   mockEvaluated.add('swipe');
-  return jest.requireActual('react-native-gesture-handler/ReanimatedSwipeable');
+  return jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable');
 });
 jest.mock('@/components/rise-reanimated', () => {
   mockEvaluated.add('toast animation');

@@ -7,7 +7,7 @@ import { Spoken } from '@/components/spoken';
 import { Text } from '@/components/text';
 import type { PartLetter } from '@/core/dilution';
 import type { Figure } from '@/core/figure';
-import { useFonts } from '@/theme/fonts';
+
 import { space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { useStacked } from '@/theme/use-stacked';
@@ -20,7 +20,9 @@ const MARK_SIZE = 30;
 export function DoseHeadline(): ReactElement {
   const { figures, parts } = useResult();
   const isSingle = parts.length === 1;
-  const isSideBySide = !useStacked() && !isSingle;
+  const isStacked = useStacked();
+  const isSideBySide = !isStacked && !isSingle;
+  const hasVerb = !isStacked && isSingle;
   const cardWidth = useCardWidth();
 
   const longest = (figures?.doses ?? []).reduce(
@@ -30,7 +32,7 @@ export function DoseHeadline(): ReactElement {
   const partWidth = (isSideBySide ? (cardWidth - space.sm) / 2 : cardWidth) - MARK_SIZE - space.sm;
   // "ml" and "Add" are half size, so they take about the room of "m" and "mm".
   const fit = useFit(
-    isSingle ? `${longest}mmm` : `${longest}m`,
+    hasVerb ? `${longest}mmm` : `${longest}m`,
     isSingle ? cardWidth : partWidth,
     isSingle ? 48 : 40,
     1.6,
@@ -40,7 +42,7 @@ export function DoseHeadline(): ReactElement {
   return (
     <Card color="resultCard" style={styles.card}>
       <Spoken label={figures ? speak(figures.doses, parts) : 'No dose yet'} style={styles.line}>
-        {isSingle && <FittedText fit={small}>{'Add  '}</FittedText>}
+        {hasVerb && <FittedText fit={small}>{'Add  '}</FittedText>}
         <View testID="dose" style={[styles.doses, isSideBySide && styles.row]}>
           {parts.map((part, index) => (
             <View
@@ -78,7 +80,7 @@ function PartMark({ part }: { part: PartLetter }): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.mark, { backgroundColor: part === 'A' ? colors.accent : colors.partB }]}>
-      <Text variant="tab" color="onAccent" style={useFonts().bold}>
+      <Text variant="tab" color="onAccent" isBold>
         {part}
       </Text>
     </View>

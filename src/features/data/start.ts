@@ -28,7 +28,7 @@ export function startData(): () => void {
     keepRememberingMix(),
     presetsDocument.useStore.subscribe(followPresets),
     historyDocument.useStore.subscribe(rememberSavedSizes),
-    ...DOCUMENTS.map(({ key, load }) => onOutsideChange(key, load)),
+    ...DOCUMENTS.map(({ key, load }) => onOutsideChange(key, () => void load())),
   ];
 
   void settingsDocument.load().then(async () => {

@@ -38,7 +38,7 @@ export const HistoryRow = memo(function HistoryRow({
                 {date}
               </Text>
             </View>
-            <Text variant="title">{dose}</Text>
+            <Text variant="figure">{dose}</Text>
             <Text>{inputs}</Text>
             <Text variant="small" color="muted">
               {amounts}

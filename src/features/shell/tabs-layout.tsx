@@ -2,10 +2,11 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { choiceKeys } from '@/components/choice-keys';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useFonts } from '@/theme/fonts';
+
 import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
@@ -30,7 +31,7 @@ export function TabsLayout(): ReactElement {
 /** The stock bar has a fixed height, which clips enlarged labels. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
-  const fonts = useFonts();
+
   const paint = {
     backgroundColor: colors.card,
     borderColor: colors.hairline,
@@ -38,7 +39,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   };
   return (
     <View role="navigation" style={[styles.bar, paint]}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" {...choiceKeys} style={styles.tabs}>
         {TABS.map(({ route, title, icon }) => {
           const isSelected = state.routes[state.index]?.name === route;
           const color = isSelected ? 'accent' : 'muted';
@@ -52,7 +53,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               style={styles.tab}
             >
               <Icon name={icon} color={color} />
-              <Text variant="tab" color={color} style={isSelected && fonts.bold}>
+              <Text variant="tab" color={color} isBold={isSelected}>
                 {title}
               </Text>
             </Touchable>

@@ -1,0 +1,114 @@
+import { expect } from '@playwright/test';
+
+import { drive, test } from './app';
+
+test.use({ serviceWorkers: 'allow' });
+
+async function visit(app) {
+  await app.open();
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+}
+
+for (const host of [
+  { build: 'app', basePath: '' },
+  { build: 'sub-path', basePath: '/garden/feed' },
+]) {
+  test.describe(`at ${host.basePath}/`, () => {
+    test.use(host);
+
+    test('check 10: offline use', async ({ app: first, context, server }) => {
+      await visit(first);
+      await first.page.close();
+      server.stop();
+
+      const page = await context.newPage();
+      const notFromWorker = [];
+      page.on('requestfailed', (request) => notFromWorker.push(request.url()));
+      page.on(
+        'response',
+        (response) => response.fromServiceWorker() || notFromWorker.push(response.url()),
+      );
+      const app = drive(page, server.url);
+      await app.open();
+
+      await app.id('label-open').tap();
+      await app.id('label-dose').fill('20');
+      await app.id('label-water').fill('4.5');
+      await app.id('label-apply').tap();
+      await expect(app.id('ratio-a')).toHaveValue('225');
+      await app.addPreset('Tomato feed', '225');
+      await app.id('preset-detail-open').first().tap();
+      await app.button('Open in browser').tap();
+      expect(await page.evaluate(() => window.openedUrl)).toContain('hyponex');
+      await app.button('Use this fertilizer').tap();
+      await app.mix('Tomato feed', '9000');
+      await app.save();
+      await app.tab('History');
+      await page.reload();
+      await app.swipe(app.id('history-row'));
+      await app.button('Undo').tap();
+      await app.button(/^Recalculate/).tap();
+      await expect(app.id('dose')).toHaveText('40.0 ml');
+      await app.id('open-settings').tap();
+      await app.button('Delete all my data').tap();
+      await app.confirm('Delete');
+      await expect(app.text('All your data was deleted')).toBeVisible();
+      expect(await page.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual([
+        'loaded',
+        'loaded',
+        'loaded',
+      ]);
+
+      await app.open('no-such-page');
+      await app.button('Go to Calculate').tap();
+      await expect(page).toHaveURL(new RegExp(`^${server.url}?$`));
+      expect(notFromWorker).toEqual([]);
+    });
+
+    test('a link to a screen works on a first visit, and the app can be installed', async ({
+      app,
+      page,
+      context,
+    }) => {
+      await app.open('history/');
+      await expect(app.text('Saved calculations appear here.')).toBeVisible();
+      const devtools = await context.newCDPSession(page);
+      const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
+      // A test's browser profile is private, and private windows install nothing.
+      expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+    });
+  });
+}
+
+test('a new version takes over on a later launch, with open pages and stored data intact', async ({
+  app,
+  context,
+  server,
+}) => {
+  const entryScript = (page) => page.locator('script[src*="/entry-"]').getAttribute('src');
+  await visit(app);
+  await app.mix();
+  await app.save();
+  const oldScript = await entryScript(app.page);
+
+  server.publish('next');
+  await app.page.evaluate(async () => {
+    const registration = await (await navigator.serviceWorker.ready).update();
+    while (!registration.waiting) await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+  // The host no longer has this page's scripts, and History's has not been loaded yet.
+  await app.tab('History');
+  await expect(app.id('history-row')).toContainText('4.0 ml');
+  await app.page.close();
+
+  let later;
+  await expect(async () => {
+    await later?.page.close();
+    later = drive(await context.newPage(), server.url);
+    await later.open();
+    expect(await entryScript(later.page)).not.toBe(oldScript);
+  }).toPass({ timeout: 30_000 });
+  await expect(later.id('dose')).toHaveText('4.0 ml');
+  await later.tab('History');
+  await expect(later.id('history-row')).toContainText('Hyponex Original');
+});

@@ -1,0 +1,43 @@
+import { defineConfig } from '@playwright/test';
+
+import { browserPath } from './scripts/browser.mjs';
+
+/** The builds that a project needs. Add `--no-deps` to reuse the last ones. */
+function builds(name, grep) {
+  return { name, testDir: 'e2e', testMatch: 'builds.setup.ts', grep, workers: 1, timeout: 600_000 };
+}
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 90_000,
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    actionTimeout: 15_000,
+    // Only the offline tests want the worker, which would otherwise copy the whole app in each test.
+    serviceWorkers: 'block',
+    launchOptions: { executablePath: browserPath() },
+  },
+  projects: [
+    builds('build', /@app/),
+    builds('build-variants', /@variant/),
+    builds('build-baseline', /@baseline/),
+    {
+      name: 'browser',
+      testDir: 'e2e',
+      testMatch: '*.spec.ts',
+      dependencies: ['build', 'build-variants'],
+    },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts', dependencies: ['build'] },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: 'bench.ts',
+      dependencies: ['build', 'build-baseline'],
+      timeout: 3_600_000,
+    },
+  ],
+});
