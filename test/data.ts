@@ -1,27 +1,24 @@
 import { DOCUMENTS, historyDocument, presetsDocument } from '@/features/data/documents';
 import { setAmountText, setRatioText } from '@/features/data/draft';
 import { saveToHistory } from '@/features/data/history';
-import { startData } from '@/features/data/start';
+import { loadLists, startData } from '@/features/data/start';
 import { writeDocument } from '@/lib/document-format';
 import { useToasts } from '@/lib/toast';
 
 import { disk } from './memory-storage';
 import { resetStores } from './zustand';
 
-let stop = () => {};
-
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => stop());
 
 export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 
 /** Ends the app, if it is running, and starts it on whatever the disk holds. */
 export function begin() {
-  stop();
   jest.clearAllTimers();
   disk.unsaved.clear();
   resetStores();
-  stop = startData();
+  startData();
+  void loadLists();
 }
 
 export async function launch() {

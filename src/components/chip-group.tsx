@@ -1,17 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { space } from '@/theme/tokens';
-
-import { Chip } from './chip';
+import { Chip, chipRow } from './chip';
 import { type ChoiceProps, RadioGroup, radioProps } from './radio-group';
 
 interface Props<Value> extends ChoiceProps<Value> {
   /** Shares the row's width out among the chips. */
   fill?: boolean;
-  /** Follows the last chip, in the same row. */
-  children?: ReactNode;
-  chipStyle?: StyleProp<ViewStyle>;
 }
 
 /** One choice among several, or none. The chips wrap when they must. */
@@ -20,28 +15,21 @@ export function ChipGroup<Value extends string | number>({
   options,
   testID,
   fill = false,
-  children,
-  chipStyle,
   ...choice
 }: Props<Value>): ReactElement {
   return (
-    <RadioGroup label={label} testID={testID} style={[chipRow.row, fill && chipRow.tight]}>
+    <RadioGroup label={label} testID={testID} style={fill ? chipRow.tight : chipRow.loose}>
       {options.map((option) => (
         <Chip
           key={option.value}
           {...radioProps(option, choice)}
           title={option.title}
           isSelected={option.value === choice.selected}
-          style={[fill && chipRow.filling, chipStyle]}
+          style={fill && [chipRow.filling, styles.share]}
         />
       ))}
-      {children}
     </RadioGroup>
   );
 }
 
-export const chipRow = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tight: { columnGap: 6 },
-  filling: { flexGrow: 1, paddingHorizontal: space.xs },
-});
+const styles = StyleSheet.create({ share: { minWidth: '30%' } });

@@ -30,3 +30,10 @@ const styles = StyleSheet.create({
   chip: { borderRadius: radius.pill, borderWidth: 1, paddingHorizontal: space.lg },
   title: { textAlign: 'center' },
 });
+
+/** Rows of chips: `loose` at their natural width, or `tight` and `filling` the screen's. */
+export const chipRow = StyleSheet.create({
+  loose: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tight: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: 6 },
+  filling: { flexGrow: 1, paddingHorizontal: space.xs },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-native';
 
 import { useFonts } from '@/theme/fonts';
@@ -7,45 +7,48 @@ import { MAX_CONTENT_WIDTH, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 /** The widths of Figtree Bold's characters, in ems, rounded up. Its tabular digits are all alike. */
-function ems(text: string): number {
-  return Array.from(text).reduce(
-    (sum, character) => sum + (' .,:l'.includes(character) ? 0.28 : character === 'm' ? 0.9 : 0.64),
-    0,
-  );
-}
+const EMS: Record<string, number> = { ' ': 0.28, '.': 0.28, ',': 0.28, ':': 0.28, l: 0.28, m: 0.9 };
+const DIGIT_EMS = 0.64;
 
 /** The width inside a card that spans the screen. */
 export function useCardWidth(): number {
   return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 4 * space.lg;
 }
 
-export interface Fit {
+interface Line {
+  /** The same whatever the text, so a longer figure never moves what is under it. */
+  lineHeight: number;
+  /** The font size at which the text stays on one line. */
+  fit: (text: string) => number;
+}
+
+/** A line of figures at `size` times the user's text scale, or smaller where `width` demands it. */
+export function useLine(width: number, size: number, maxScale: number): Line {
+  const wanted = size * Math.min(useFontScale(), maxScale);
+  return {
+    lineHeight: Math.ceil(wanted * 1.2),
+    fit(text) {
+      const ems = Array.from(text).reduce((sum, letter) => sum + (EMS[letter] ?? DIGIT_EMS), 0);
+      return Math.min(wanted, Math.floor(width / ems));
+    },
+  };
+}
+
+export interface FittedSize {
   fontSize: number;
   lineHeight?: number;
 }
 
-/**
- * The size at which `text` stays on one line of `width`. The line's height does not depend on
- * the text, so a longer figure never wraps and never moves what is under it.
- */
-export function useFit(text: string, width: number, size: number, maxScale: number): Fit {
-  const wanted = size * Math.min(useFontScale(), maxScale);
-  return {
-    fontSize: Math.min(wanted, Math.floor(width / ems(text))),
-    lineHeight: Math.ceil(wanted * 1.2),
-  };
-}
-
-/** A bold figure at a size from `useFit`, which has already allowed for the user's text size. */
-export function FittedText({ fit, ...props }: TextProps & { fit: Fit }): ReactElement {
-  const color = useColors().text;
+/** A bold figure at a size from `useLine`, which has already allowed for the user's text size. */
+export const FittedText = memo(function FittedText({
+  fontSize,
+  lineHeight,
+  ...props
+}: TextProps & FittedSize): ReactElement {
+  const paint = { fontSize, lineHeight, color: useColors().text };
   return (
-    <Text
-      {...props}
-      allowFontScaling={false}
-      style={[useFonts().bold, styles.figure, fit, { color }]}
-    />
+    <Text {...props} allowFontScaling={false} style={[useFonts().bold, styles.figure, paint]} />
   );
-}
+});
 
 const styles = StyleSheet.create({ figure: { fontVariant: ['tabular-nums'] } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
-import { chipRow } from './chip-group';
+import { chipRow } from './chip';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -22,7 +22,7 @@ const KEYS = [
 export function FractionKeys({ onPress }: { onPress: (glyph: string) => void }): ReactElement {
   const colors = useColors();
   return (
-    <View style={[chipRow.row, chipRow.tight]}>
+    <View style={chipRow.tight}>
       {KEYS.map(({ glyph, name, face = glyph }) => (
         <Touchable
           key={glyph}

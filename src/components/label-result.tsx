@@ -11,7 +11,7 @@ import { LINE_HEIGHT, space, textVariants } from '@/theme/tokens';
 import { useStacked } from '@/theme/use-stacked';
 
 import { Card } from './card';
-import { FittedText, useCardWidth, useFit } from './fitted-text';
+import { FittedText, useCardWidth, useLine } from './fitted-text';
 import { Spoken } from './spoken';
 import { Text } from './text';
 
@@ -29,13 +29,13 @@ export function LabelResult({ outcome }: Props): ReactElement {
   const isStacked = useStacked();
   const text = `1 : ${dose ? writeRatio(dose.ratioTenths, locale.mark) : '—'}`;
   const spoken = dose ? `Ratio ${speakRatios([dose.ratioTenths], locale.mark)}` : 'No ratio yet';
-  const fit = useFit(text, useCardWidth(), 44, 1.4);
+  const { fit, lineHeight } = useLine(useCardWidth(), 44, 1.4);
   useAnnouncement(`${spoken}. ${speakUnits(explain(outcome))}`);
 
   return (
     <Card color="resultCard" style={styles.card}>
       <Spoken label={spoken}>
-        <FittedText testID="label-ratio" fit={fit}>
+        <FittedText testID="label-ratio" fontSize={fit(text)} lineHeight={lineHeight}>
           {text}
         </FittedText>
       </Spoken>

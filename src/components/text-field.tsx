@@ -6,8 +6,7 @@ import { useSettled } from '@/lib/use-settled';
 import { space } from '@/theme/tokens';
 import { useStacked } from '@/theme/use-stacked';
 
-import { Chip } from './chip';
-import { chipRow } from './chip-group';
+import { Chip, chipRow } from './chip';
 import { ErrorText } from './error-text';
 import { InputBox, type InputBoxProps } from './input-box';
 import { Text } from './text';
@@ -81,7 +80,7 @@ export function TextField({
         </View>
       )}
       {shown?.choices && (
-        <View style={[chipRow.row, styles.choices]}>
+        <View style={[chipRow.loose, styles.choices]}>
           {shown.choices.map((choice) => (
             <Chip
               key={choice.text}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -31,7 +31,8 @@ interface Props extends TextProps {
   isBold?: boolean;
 }
 
-export function Text({
+/** Memoised, since most text is a fixed string beside something that changes on every keystroke. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isBold,
@@ -40,7 +41,7 @@ export function Text({
 }: Props): ReactElement {
   const type = useTypeStyle(variant, color, isBold);
   return <NativeText {...props} {...type} style={[type.style, styles.text, style]} />;
-}
+});
 
 /** A section's title, one level under the screen's. */
 export function Heading({ children }: { children: string }): ReactElement {

@@ -1,4 +1,4 @@
-import { UNITS, type Unit } from './amount';
+import type { Unit } from './amount';
 import { dilute, type Mix } from './dilution';
 import { type Fraction, over, round, type Tie } from './fraction';
 import { MEASURE_ML } from './measure';
@@ -34,13 +34,9 @@ export function figure(ml: Fraction, unit: Unit, mark: DecimalMark, tie: Tie = '
 
 /** Spells out the units in a sentence: "Top up to 5 L" becomes "Top up to 5 litres". */
 export function speakUnits(text: string): string {
-  return UNITS.reduce(
-    (spoken, unit) =>
-      spoken.replace(
-        new RegExp(`([\\d.,]+) ${unit}\\b`, 'g'),
-        (_, number: string) => `${number} ${UNIT_WORDS[unit]}${number === '1' ? '' : 's'}`,
-      ),
-    text,
+  return text.replace(
+    /([\d.,]+) (ml|L)\b/g,
+    (_, number: string, unit: Unit) => `${number} ${UNIT_WORDS[unit]}${number === '1' ? '' : 's'}`,
   );
 }
 

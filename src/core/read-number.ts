@@ -12,6 +12,7 @@ export interface NumberRule {
   likely: 'thousands' | 'decimal' | null;
 }
 
+const PLAIN = { '.': /^\d+(\.\d+)?$/, ',': /^\d+(,\d+)?$/ };
 const TWO_READINGS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const UNGROUPED = /^(\d*)(?:[.,٫](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,٫](\d*))?$/;
@@ -55,7 +56,7 @@ export function readField<Value>(
   if (RANGE.test(tidied)) return refuse('range');
 
   const reading = read(tidied);
-  const isPlain = new RegExp(`^\\d+([${mark}]\\d+)?$`).test(text.trim());
+  const isPlain = PLAIN[mark].test(text.trim());
   return reading.status === 'ok' ? { ...reading, plain: reading.plain && isPlain } : reading;
 }
 

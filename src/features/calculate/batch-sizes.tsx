@@ -2,16 +2,16 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/chip';
-import { ChipGroup, chipRow } from '@/components/chip-group';
-import type { Option } from '@/components/radio-group';
-import { readAmount } from '@/core/amount';
+import { Chip, chipRow } from '@/components/chip';
+import { RadioGroup } from '@/components/radio-group';
 import { moreSizes, showBatch, sizeRow } from '@/core/batch-size';
 import { settingsDocument } from '@/features/data/documents';
-import { setBatch, useDraft } from '@/features/data/draft';
+import { setBatch } from '@/features/data/draft';
 import { useSettings } from '@/features/data/settings';
 import { locale } from '@/lib/locale';
 import { space } from '@/theme/tokens';
+
+import { useResult } from './use-result';
 
 /** The saved sizes as they were when the screen came to the front, so no chip moves under a finger. */
 function useSteadySizes(): number[] {
@@ -23,29 +23,18 @@ function useSteadySizes(): number[] {
   return held ?? saved;
 }
 
-function optionsOf(sizes: number[]): Option<number>[] {
-  return sizes.map((value) => ({ value, title: showBatch(value, locale.mark) }));
-}
-
 export function BatchSizes(): ReactElement {
   const row = sizeRow(useSteadySizes(), locale.isInUs);
-  const more = moreSizes(row);
   const [isOpen, setOpen] = useState(false);
-  const selected = useDraft(({ amountText, unit }) => {
-    const reading = readAmount(amountText, unit, locale.mark);
-    return [row, ...more].flat().find((size) => reading.status === 'ok' && size === reading.value);
-  });
-  const choice = {
-    selected,
-    onSelect(batch: number): void {
-      setBatch(batch);
-      setOpen(false);
-    },
-  };
+
+  function chips(sizes: number[]): ReactElement[] {
+    return sizes.map((size) => <SizeChip key={size} size={size} onChosen={() => setOpen(false)} />);
+  }
 
   return (
     <View style={styles.sizes}>
-      <ChipGroup fill label="Batch size" testID="batch-sizes" options={optionsOf(row)} {...choice}>
+      <RadioGroup label="Batch size" testID="batch-sizes" style={chipRow.tight}>
+        {chips(row)}
         <Chip
           title={isOpen ? 'Less' : 'More'}
           label={isOpen ? 'Less: hide other sizes' : 'More sizes'}
@@ -53,18 +42,34 @@ export function BatchSizes(): ReactElement {
           style={chipRow.filling}
           onPress={() => setOpen(!isOpen)}
         />
-      </ChipGroup>
+      </RadioGroup>
       {isOpen &&
-        more.map((sizes) => (
-          <ChipGroup
-            key={sizes[0]}
-            fill
-            label="Other batch sizes"
-            options={optionsOf(sizes)}
-            {...choice}
-          />
+        moreSizes(row).map((sizes) => (
+          <RadioGroup key={sizes[0]} label="Other batch sizes" style={chipRow.tight}>
+            {chips(sizes)}
+          </RadioGroup>
         ))}
     </View>
+  );
+}
+
+/** Each chip watches the amount itself, so typing renders only one that lights up or goes out. */
+function SizeChip({ size, onChosen }: { size: number; onChosen: () => void }): ReactElement {
+  const isSelected = useResult(({ batch }) => batch === size);
+  const title = showBatch(size, locale.mark);
+  return (
+    <Chip
+      role="radio"
+      title={title}
+      label={title}
+      aria-checked={isSelected}
+      isSelected={isSelected}
+      style={chipRow.filling}
+      onPress={() => {
+        setBatch(size);
+        onChosen();
+      }}
+    />
   );
 }
 

@@ -1,76 +1,78 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
-import { type Fit, FittedText, useCardWidth, useFit } from '@/components/fitted-text';
+import { type FittedSize, FittedText, useCardWidth, useLine } from '@/components/fitted-text';
 import { Spoken } from '@/components/spoken';
 import { Text } from '@/components/text';
-import type { PartLetter } from '@/core/dilution';
-import type { Figure } from '@/core/figure';
-
+import { PART_LETTERS, type PartLetter } from '@/core/dilution';
 import { space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { useStacked } from '@/theme/use-stacked';
 
-import { DASH, useResult } from './use-result';
+import { DASH, type Result, useParts, useResult } from './use-result';
 
 const MARK_SIZE = 30;
 
 /** The top of the result card: each dose in millilitres, the largest thing on the screen. */
 export function DoseHeadline(): ReactElement {
-  const { figures, parts } = useResult();
-  const isSingle = parts.length === 1;
+  const parts = useParts();
   const isStacked = useStacked();
+  const isSingle = parts.length === 1;
   const isSideBySide = !isStacked && !isSingle;
   const hasVerb = !isStacked && isSingle;
-  const cardWidth = useCardWidth();
 
-  const longest = (figures?.doses ?? []).reduce(
-    (text, { digits }) => (digits.length > text.length ? digits : text),
-    DASH,
-  );
+  const cardWidth = useCardWidth();
   const partWidth = (isSideBySide ? (cardWidth - space.sm) / 2 : cardWidth) - MARK_SIZE - space.sm;
+  const { fit, lineHeight } = useLine(isSingle ? cardWidth : partWidth, isSingle ? 48 : 40, 1.6);
   // "ml" and "Add" are half size, so they take about the room of "m" and "mm".
-  const fit = useFit(
-    hasVerb ? `${longest}mmm` : `${longest}m`,
-    isSingle ? cardWidth : partWidth,
-    isSingle ? 48 : 40,
-    1.6,
+  const words = hasVerb ? 'mmm' : 'm';
+  const fontSize = useResult(({ figures }) =>
+    Math.min(fit(DASH + words), ...(figures?.doses ?? []).map(({ digits }) => fit(digits + words))),
   );
-  const small = { fontSize: fit.fontSize / 2 };
 
   return (
     <Card color="resultCard" style={styles.card}>
-      <Spoken label={figures ? speak(figures.doses, parts) : 'No dose yet'} style={styles.line}>
-        {hasVerb && <FittedText fit={small}>{'Add  '}</FittedText>}
+      <SpokenDoses>
+        {hasVerb && <FittedText fontSize={fontSize / 2}>{'Add  '}</FittedText>}
         <View testID="dose" style={[styles.doses, isSideBySide && styles.row]}>
           {parts.map((part, index) => (
             <View
               key={part}
-              style={[styles.dose, { height: fit.lineHeight }, isSideBySide && styles.half]}
+              style={[styles.dose, { height: lineHeight }, isSideBySide && styles.half]}
             >
               {!isSingle && <PartMark part={part} />}
-              <Dose dose={figures?.doses[index]} fit={fit} small={small} />
+              <Dose index={index} fontSize={fontSize} lineHeight={lineHeight} />
             </View>
           ))}
         </View>
-      </Spoken>
+      </SpokenDoses>
     </Card>
   );
 }
 
-function speak(doses: Figure[], parts: PartLetter[]): string {
-  const each = doses.map(({ spoken }, index) =>
-    doses.length > 1 ? `${spoken} of ${parts[index]}` : spoken,
+function speakDoses({ figures }: Result): string {
+  if (!figures) return 'No dose yet';
+  const each = figures.doses.map(({ spoken }, index, { length }) =>
+    length > 1 ? `${spoken} of ${PART_LETTERS[index]}` : spoken,
   );
   return `Add ${each.join(' and ')}`;
 }
 
-function Dose({ dose, fit, small }: { dose?: Figure; fit: Fit; small: Fit }): ReactElement {
+function SpokenDoses({ children }: { children: ReactNode }): ReactElement {
   return (
-    <FittedText fit={fit}>
-      {dose?.digits ?? DASH}
-      {dose && <FittedText fit={small}> ml</FittedText>}
+    <Spoken label={useResult(speakDoses)} style={styles.line}>
+      {children}
+    </Spoken>
+  );
+}
+
+function Dose({ index, ...size }: FittedSize & { index: number }): ReactElement {
+  const digits = useResult(({ figures }) => figures?.doses[index]?.digits);
+  return (
+    <FittedText {...size}>
+      {digits ?? DASH}
+      {digits && <FittedText fontSize={size.fontSize / 2}> ml</FittedText>}
     </FittedText>
   );
 }

@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useCardWidth } from '@/components/fitted-text';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import type { Outcome } from '@/core/draft';
-import { type Hint, hintFor } from '@/core/hint';
 import { setBatch } from '@/features/data/draft';
-import { locale } from '@/lib/locale';
 import { useFontScale } from '@/theme/text-size';
 import { radius, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { useStacked } from '@/theme/use-stacked';
+
+import { useResult } from './use-result';
 
 /** The height of the longest hint, and of the two-part steps, on a roomy and on a narrow card. */
 const ROOM = { roomy: { hint: 48, steps: 38 }, narrow: { hint: 74, steps: 56 } };
@@ -22,56 +21,52 @@ function glued(text: string): string {
   return text.replace(/(\d) (ml|L)\b/g, '$1\u00a0$2').replace('Top up', 'Top\u00a0up');
 }
 
-interface Props {
-  outcome: Outcome;
-  capMl: number | null;
-  isTwoPart: boolean;
-}
-
 /** Its room is set aside whatever it says, so nothing moves under a finger while typing. */
-export function DoseHint({ outcome, capMl, isTwoPart }: Props): ReactElement {
-  const colors = useColors();
+export function DoseHint({ isTwoPart }: { isTwoPart: boolean }): ReactElement {
   const isStacked = useStacked();
   const scale = Math.max(1, useFontScale());
   const room = useCardWidth() / scale < NARROW_BELOW ? ROOM.narrow : ROOM.roomy;
   const minHeight = scale * (room.hint + (isTwoPart ? room.steps : 0));
-
-  const hint: Hint = outcome.mix
-    ? hintFor(outcome.mix, capMl, locale.mark)
-    : { text: outcome.needs };
-  const { text, steps, pourable } = hint;
-  const variant = pourable || (text && steps) ? 'small' : 'body';
-
   return (
     <View testID="dose-hint" style={[styles.hint, { minHeight }]}>
-      {text !== '' && (
+      <Words isStacked={isStacked} />
+    </View>
+  );
+}
+
+function Words({ isStacked }: { isStacked: boolean }): ReactElement {
+  const colors = useColors();
+  const { text, steps, pourable } = useResult((result) => result.hint);
+  const variant = pourable || (text && steps) ? 'small' : 'body';
+  const words = text !== '' && <Text variant={variant}>{glued(text)}</Text>;
+
+  return (
+    <>
+      {pourable ? (
         <View style={[styles.line, !isStacked && styles.row]}>
-          <Text variant={variant} style={!isStacked && styles.words}>
-            {glued(text)}
-          </Text>
-          {pourable && (
-            <Touchable
-              label={pourable.label}
-              onPress={() => setBatch(pourable.batch)}
-              style={[styles.offer, { borderColor: colors.accent }, !isStacked && styles.beside]}
-            >
-              <Text variant="label" color="accent" style={styles.offerText}>
-                {glued(pourable.label)}
-              </Text>
-            </Touchable>
-          )}
+          {words}
+          <Touchable
+            label={pourable.label}
+            onPress={() => setBatch(pourable.batch)}
+            style={[styles.offer, { borderColor: colors.accent }, !isStacked && styles.beside]}
+          >
+            <Text variant="label" color="accent" style={styles.offerText}>
+              {glued(pourable.label)}
+            </Text>
+          </Touchable>
         </View>
+      ) : (
+        words
       )}
       {steps && <Text variant={variant}>{glued(steps)}</Text>}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   hint: { justifyContent: 'center', marginBottom: space.xs },
   line: { gap: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   offer: { paddingHorizontal: space.sm, borderWidth: 1, borderRadius: radius.control },
   beside: { maxWidth: '38%' },
   offerText: { textAlign: 'center' },

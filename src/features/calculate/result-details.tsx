@@ -3,72 +3,89 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
-import { FittedText, useCardWidth, useFit } from '@/components/fitted-text';
+import { type FittedSize, FittedText, useCardWidth, useLine } from '@/components/fitted-text';
 import { Spoken } from '@/components/spoken';
 import { Text } from '@/components/text';
-import type { Figure } from '@/core/figure';
+import type { Figure, MixFigures } from '@/core/figure';
 import { useAnnouncement } from '@/lib/use-announcement';
 import { radius, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { useStacked } from '@/theme/use-stacked';
 
 import { DoseHint } from './dose-hint';
-import { DASH, useResult } from './use-result';
+import { DASH, useParts, useResult } from './use-result';
 
 interface Row {
   name: string;
   testID: string;
-  figure: Figure | undefined;
+  pick: (figures: MixFigures) => Figure | undefined;
 }
 
-function speak({ name, figure }: Row): string {
-  return `${name}, ${figure?.spoken ?? 'no result'}`;
+const PART_ROWS: Row[] = [
+  { name: 'Part A', testID: 'result-a', pick: ({ parts }) => parts[0] },
+  { name: 'Part B', testID: 'result-b', pick: ({ parts }) => parts[1] },
+];
+const OTHER_ROWS: Row[] = [
+  { name: 'Water', testID: 'result-water', pick: ({ water }) => water },
+  { name: 'Total', testID: 'result-total', pick: ({ total }) => total },
+];
+
+function speak({ name, pick }: Row, figures: MixFigures | null): string {
+  return `${name}, ${(figures && pick(figures)?.spoken) ?? 'no result'}`;
+}
+
+function show({ pick }: Row, figures: MixFigures | null): string {
+  return (figures && pick(figures)?.text) ?? DASH;
 }
 
 /** The rest of the result card: how to measure the dose, then each amount in the chosen unit. */
 export function ResultDetails(): ReactElement {
-  const { draft, outcome, figures, parts } = useResult();
+  const partCount = useParts().length;
+  const rows = [...PART_ROWS.slice(0, partCount), ...OTHER_ROWS];
   const isStacked = useStacked();
-  const rows: Row[] = [
-    ...parts.map((part, index) => ({
-      name: `Part ${part}`,
-      testID: `result-${part.toLowerCase()}`,
-      figure: figures?.parts[index],
-    })),
-    { name: 'Water', testID: 'result-water', figure: figures?.water },
-    { name: 'Total', testID: 'result-total', figure: figures?.total },
-  ];
-
-  // Like the headline, the announcement gives doses in millilitres.
-  const spoken = rows.map((row, index) =>
-    speak({ ...row, figure: figures?.doses[index] ?? row.figure }),
-  );
-  useAnnouncement(useIsFocused() && figures ? spoken.join('. ') : null);
-
-  // A figure is taken to be at least as wide as the name above it.
-  const texts = rows.map(({ figure }) => (figure?.text ?? '').padEnd(5, '0'));
   const width = useCardWidth() - (isStacked ? 0 : space.sm * (rows.length - 1));
-  const fit = useFit(isStacked ? (texts[texts.length - 1] ?? '') : texts.join(''), width, 16, 3.2);
+  const { fit, lineHeight } = useLine(width, 16, 3.2);
+  const fontSize = useResult(({ figures }) => {
+    // A figure is taken to be at least as wide as the name above it.
+    const texts = rows.map((row) => show(row, figures).padEnd(5, '0'));
+    return isStacked ? Math.min(...texts.map(fit)) : fit(texts.join(''));
+  });
 
   return (
     <Card color="resultCard" style={styles.card}>
-      <DoseHint outcome={outcome} capMl={draft.capMl} isTwoPart={parts.length > 1} />
+      <DoseHint isTwoPart={partCount > 1} />
       <View
         style={[styles.rows, !isStacked && styles.sideBySide, { borderColor: useColors().edge }]}
       >
         {rows.map((row) => (
-          <Spoken key={row.name} label={speak(row)}>
-            <Text variant="small" color="muted">
-              {row.name}
-            </Text>
-            <FittedText testID={row.testID} fit={fit}>
-              {row.figure?.text ?? DASH}
-            </FittedText>
-          </Spoken>
+          <ResultRow key={row.name} row={row} fontSize={fontSize} lineHeight={lineHeight} />
         ))}
       </View>
+      <Announcement rows={rows} />
     </Card>
   );
+}
+
+function ResultRow({ row, ...size }: FittedSize & { row: Row }): ReactElement {
+  const figures = useResult((result) => result.figures);
+  return (
+    <Spoken label={speak(row, figures)}>
+      <Text variant="small" color="muted">
+        {row.name}
+      </Text>
+      <FittedText testID={row.testID} {...size}>
+        {show(row, figures)}
+      </FittedText>
+    </Spoken>
+  );
+}
+
+/** Like the headline, it gives the doses in millilitres. */
+function Announcement({ rows }: { rows: Row[] }): null {
+  const figures = useResult((result) => result.figures);
+  const inMl = useIsFocused() && figures ? { ...figures, parts: figures.doses } : null;
+  useAnnouncement(inMl && rows.map((row) => speak(row, inMl)).join('. '));
+  return null;
 }
 
 const styles = StyleSheet.create({

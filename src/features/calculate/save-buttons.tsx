@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/button';
-import { evaluate } from '@/core/draft';
 import { readRatios } from '@/core/ratio-inputs';
 import { useDraft } from '@/features/data/draft';
 import { saveToHistory } from '@/features/data/history';
 import { locale } from '@/lib/locale';
 
+import { useResult } from './use-result';
+
 export function SaveButtons(): ReactElement {
-  const hasResult = useDraft((draft) => evaluate(draft, locale.mark).mix !== null);
+  const hasResult = useResult(({ figures }) => figures !== null);
   const isNewFertilizer = useDraft(
     (draft) => draft.presetId === null && readRatios(draft, locale.mark).status === 'ok',
   );

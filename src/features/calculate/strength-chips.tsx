@@ -25,7 +25,6 @@ export function StrengthChips(): ReactElement | null {
       options={OPTIONS.filter(({ value }) => canMixAt(fertilizer, value))}
       selected={strength}
       onSelect={setStrength}
-      chipStyle={{ minWidth: '30%' }}
     />
   );
 }

@@ -1,26 +1,49 @@
+import { readAmount } from '@/core/amount';
 import { PART_LETTERS, type PartLetter } from '@/core/dilution';
-import { type Draft, evaluate, type Outcome } from '@/core/draft';
+import { type Draft, evaluate } from '@/core/draft';
 import { type MixFigures, mixFigures } from '@/core/figure';
+import { type Hint, hintFor } from '@/core/hint';
 import { useDraft } from '@/features/data/draft';
 import { locale } from '@/lib/locale';
 
 export const DASH = '—';
 
-interface Result {
-  draft: Draft;
-  outcome: Outcome;
+export interface Result {
+  /** The target amount, as soon as it alone is valid. */
+  batch: number | null;
+  /** Null until the inputs are valid. */
   figures: MixFigures | null;
-  parts: PartLetter[];
+  /** How to measure the dose, or what is still needed. */
+  hint: Hint;
 }
 
-/** Derived from the draft on every render, so it can never be an earlier result. */
-export function useResult(): Result {
-  const draft = useDraft();
-  const outcome = evaluate(draft, locale.mark);
-  return {
-    draft,
-    outcome,
-    figures: outcome.mix && mixFigures(outcome.mix, draft.unit, locale.mark),
-    parts: PART_LETTERS.slice(0, draft.type === 'single' ? 1 : 2),
-  };
+const results = new WeakMap<Draft, Result>();
+
+function resultOf(draft: Draft): Result {
+  const { mark } = locale;
+  const { mix, needs } = evaluate(draft, mark);
+  const amount = readAmount(draft.amountText, draft.unit, mark);
+  const batch = amount.status === 'ok' ? amount.value : null;
+  return mix
+    ? { batch, figures: mixFigures(mix, draft.unit, mark), hint: hintFor(mix, draft.capMl, mark) }
+    : { batch, figures: null, hint: { text: needs } };
+}
+
+/**
+ * Part of the result, which is derived once for each draft and so is never an earlier one.
+ * Each line of the card selects its own part, and a keystroke renders only the lines it changes.
+ */
+export function useResult<Slice>(select: (result: Result) => Slice): Slice {
+  return useDraft((draft) => {
+    const result = results.get(draft) ?? resultOf(draft);
+    results.set(draft, result);
+    return select(result);
+  });
+}
+
+export function useParts(): PartLetter[] {
+  return PART_LETTERS.slice(
+    0,
+    useDraft((draft) => (draft.type === 'single' ? 1 : 2)),
+  );
 }

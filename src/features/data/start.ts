@@ -12,33 +12,34 @@ function rememberSavedSizes(): void {
   if (status === 'ready') void changeSettings({ savedSizes: recentSizes(records.map(batchOf)) });
 }
 
+let disconnect: (() => void)[] = [];
+let restored = Promise.resolve();
+
 /**
- * Connects the stores to storage and to each other, and returns a function that disconnects them.
- * Only the small settings document stands between a launch and the last dose.
+ * Connects the stores to storage and to each other, in place of any earlier connection, and
+ * reopens the last mix. Only the small settings document stands between a launch and that dose.
  */
-export function startData(): () => void {
-  let isStopped = false;
+export function startData(): void {
+  disconnect.forEach((stop) => stop());
   const stopRestoring = settingsDocument.useStore.subscribe(({ status }) => {
     if (status !== 'ready') return;
     stopRestoring();
     restoreLastMix();
   });
-  const stops = [
+  disconnect = [
     stopRestoring,
     keepRememberingMix(),
     presetsDocument.useStore.subscribe(followPresets),
     historyDocument.useStore.subscribe(rememberSavedSizes),
     ...DOCUMENTS.map(({ key, load }) => onOutsideChange(key, () => void load())),
   ];
+  restored = settingsDocument.load();
+}
 
-  void settingsDocument.load().then(async () => {
-    // A frame's callback runs just before its paint, and a timer set there runs just after.
-    await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
-    if (!isStopped) await Promise.all([presetsDocument.load(), historyDocument.load()]);
-  });
-
-  return () => {
-    isStopped = true;
-    stops.forEach((stop) => stop());
-  };
+/** Reads the two large documents, once the first screen has been painted with its dose. */
+export async function loadLists(): Promise<void> {
+  await restored;
+  // A frame's callback runs just before its paint, and a timer set there runs just after.
+  await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+  await Promise.all([presetsDocument.load(), historyDocument.load()]);
 }

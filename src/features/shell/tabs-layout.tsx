@@ -6,7 +6,6 @@ import { choiceKeys } from '@/components/choice-keys';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-
 import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 

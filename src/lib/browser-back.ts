@@ -1,0 +1,7 @@
+/** Phones have no browser history. Their back button and gesture go through the navigator. */
+
+export function listenForBrowserBack(): void {}
+
+export function guardBrowserBack(_ask: (goBack: () => void) => void): () => void {
+  return () => {};
+}
