@@ -187,3 +187,11 @@ test('a link to a fertilizer that is gone says so, and leads back', async ({ app
   await app.button('Back').tap();
   await expect(app.id('amount')).toBeVisible();
 });
+
+test('a screen whose script cannot be fetched offers a restart', async ({ app, page }) => {
+  await app.open();
+  await page.route('**/history-screen-*', (route) => route.abort(), { times: 1 });
+  await app.tab('History');
+  await app.button('Restart the app').tap();
+  await expect(page.getByRole('tab', { name: 'History' })).toBeVisible();
+});

@@ -1,3 +1,4 @@
+export { ErrorScreen as ErrorBoundary } from '@/features/shell/error-screen';
 export { RootLayout as default } from '@/features/shell/root-layout';
 
 /** A screen opened from a link has the tabs behind it. */

@@ -17,7 +17,7 @@ export interface Mix {
 }
 
 /** Exact millilitres. */
-export interface Dilution {
+interface Dilution {
   doses: Fraction[];
   water: Fraction;
   total: Fraction;

@@ -29,7 +29,7 @@ export const BLANK_DRAFT: Draft = {
 
 export const MANUAL_NAME = 'Manual calculation';
 
-export type Outcome = { mix: Mix; needs?: undefined } | { mix: null; needs: string };
+type Outcome = { mix: Mix; needs?: undefined } | { mix: null; needs: string };
 
 /** The mix that the draft describes, or a sentence on what is still needed. */
 export function evaluate(draft: Draft, mark: DecimalMark): Outcome {

@@ -7,7 +7,7 @@ import { type HistoryEntry, mixOf } from './history';
 import type { DecimalMark } from './number-text';
 import { showRatios, speakRatios } from './ratio';
 
-export interface EntryText {
+interface EntryText {
   date: string;
   /** "2.0 + 2.0 ml" */
   dose: string;

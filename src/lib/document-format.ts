@@ -11,7 +11,7 @@ export interface Damage {
   dropped: number | null;
 }
 
-export type Parsed<Item> =
+type Parsed<Item> =
   { status: 'ready'; records: Item[]; damage: Damage | null } | { status: 'newer' };
 
 /** Valid JSON, with one record on each line and its id first. */

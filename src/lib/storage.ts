@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
-export interface KeyValueStorage {
+interface KeyValueStorage {
   /** Null means that nothing is stored. A failed read rejects. */
   get: (key: string) => Promise<string | null>;
   set: (key: string, value: string) => Promise<void>;
