@@ -16,7 +16,7 @@ export function drive(page, url) {
     dialog: page.getByRole('dialog'),
     tab: (name) => page.getByRole('tab', { name }).tap(),
     choose: (group, title) => app.id(group).getByText(title, { exact: true }).tap(),
-    confirm: (name) => app.dialog.getByRole('button', { name }).tap(),
+    confirm: (name) => app.dialog.getByRole('button', { name }).click(),
 
     async open(path = '') {
       await page.goto(url + path);

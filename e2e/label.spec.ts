@@ -59,6 +59,7 @@ test('tomato feed at 20 ml per 4.5 L in a 9 L can, saved and used again', async 
   await expect(app.id('dose')).toHaveText('40.0 ml');
   await app.button('Save as fertilizer').tap();
   await expect(app.id('editor-ratio-a')).toHaveValue('225');
+  await expect(app.id('editor-note')).toHaveValue('Label: 20 ml per 4.5 L.');
   await app.id('editor-name').fill('Tomato feed');
   await app.id('editor-save').tap();
   await expect(app.id('fertilizer-chip')).toContainText('Tomato feed');

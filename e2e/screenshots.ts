@@ -38,6 +38,7 @@ test('the picture in the README', async ({ app, page }) => {
   await app.id('editor-save').tap();
   await app.save();
   await app.tab('History');
+  await app.id('history-row').first().waitFor();
   await shoot();
 
   await page.goto('about:blank');

@@ -11,12 +11,10 @@ interface Props<Value> extends ChoiceProps<Value> {
 
 /** One choice among several, or none. The chips wrap when they must. */
 export function ChipGroup<Value extends string | number>({
-  label,
-  options,
-  testID,
   fill = false,
   ...choice
 }: Props<Value>): ReactElement {
+  const { label, options, testID } = choice;
   return (
     <RadioGroup label={label} testID={testID} style={fill ? chipRow.tight : chipRow.loose}>
       {options.map((option) => (

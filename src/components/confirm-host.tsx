@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { answer, type Question, useQuestion } from '@/lib/confirm';
@@ -7,6 +7,7 @@ import { radius, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 import { Button } from './button';
+import { Overlay } from './overlay';
 import { Heading, Text } from './text';
 
 /** The one confirmation dialog. */
@@ -21,44 +22,37 @@ function Dialog({ question }: { question: Question }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const cancel = (): void => answer(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
+    <Overlay
+      label={title}
+      onClose={cancel}
+      style={[
+        styles.scrim,
+        { backgroundColor: colors.scrim, paddingTop: top, paddingBottom: bottom },
+      ]}
     >
-      <View
-        onAccessibilityEscape={cancel}
-        style={[
-          styles.scrim,
-          { backgroundColor: colors.scrim, paddingTop: top, paddingBottom: bottom },
-        ]}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={[styles.dialog, { backgroundColor: colors.card }]}
+        contentContainerStyle={styles.content}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[styles.dialog, { backgroundColor: colors.card }]}
-          contentContainerStyle={styles.content}
-        >
-          <Heading>{title}</Heading>
-          <Text>{message}</Text>
-          <View style={styles.buttons}>
-            <Button title={cancelLabel} onPress={cancel} style={styles.button} />
-            <Button
-              title={confirmLabel}
-              look="danger"
-              onPress={() => answer(true)}
-              style={styles.button}
-            />
-          </View>
-        </ScrollView>
-      </View>
-    </Modal>
+        <Heading>{title}</Heading>
+        <Text>{message}</Text>
+        <View style={styles.buttons}>
+          <Button title={cancelLabel} onPress={cancel} style={styles.button} />
+          <Button
+            title={confirmLabel}
+            look="danger"
+            onPress={() => answer(true)}
+            style={styles.button}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
+  scrim: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
   dialog: {
     flexGrow: 0,
     width: '100%',

@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {
   Keyboard,
   type StyleProp,
@@ -9,6 +16,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { forgetTap } from '@/lib/double-tap';
+import { selectText } from '@/lib/select-text';
 import { radius, space, TOUCH_TARGET } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
@@ -17,7 +26,7 @@ import { useTypeStyle } from './text';
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   /** What a screen reader says. */
   label: string;
-  /** Large figures and the decimal keypad. */
+  /** Large figures, the decimal keypad, and text that is selected on focus. */
   numeric?: boolean;
   isInvalid?: boolean;
   prefix?: ReactNode;
@@ -27,7 +36,7 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
 
 const NUMERIC: TextInputProps = {
   inputMode: 'decimal',
-  selectTextOnFocus: true,
+
   autoCorrect: false,
 };
 
@@ -39,11 +48,14 @@ export function InputBox({
   prefix,
   style,
   onBlur,
+  ref,
   ...props
 }: InputBoxProps): ReactElement {
   const colors = useColors();
-  const type = useTypeStyle(numeric ? 'figure' : 'body', 'text');
+  const type = useTypeStyle(numeric ? 'input' : 'body', 'text');
   const [isFocused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
   const edge = isInvalid ? colors.danger : isFocused ? colors.accent : colors.edge;
   const paint = {
     backgroundColor: colors.card,
@@ -55,6 +67,7 @@ export function InputBox({
     <View style={[styles.frame, paint, style]}>
       {prefix}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={isInvalid}
         autoComplete="off"
@@ -65,7 +78,11 @@ export function InputBox({
         {...(numeric ? NUMERIC : {})}
         {...props}
         {...type}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          forgetTap();
+          if (numeric && input.current) selectText(input.current, props.value?.length ?? 0);
+        }}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);

@@ -50,5 +50,5 @@ export function LabelExplanation({ outcome }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: space.md, paddingBottom: space.xs, marginBottom: space.sm },
+  card: { gap: 0, paddingTop: space.md, paddingBottom: space.xs },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   DOSE_UNITS,
@@ -27,6 +27,7 @@ import { Button, IconButton } from './button';
 import { ChipGroup } from './chip-group';
 import { FractionKeys } from './fraction-keys';
 import { LabelExplanation, LabelResult } from './label-result';
+import { Overlay } from './overlay';
 import { Page } from './page';
 import type { Option } from './radio-group';
 import { TextField } from './text-field';
@@ -54,79 +55,68 @@ export default function LabelSheet({ initial, onApply, onClose }: Props): ReactE
   const isStacked = useStacked();
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={TITLE}
-      onRequestClose={onClose}
-    >
-      <View style={styles.sheet} onAccessibilityEscape={onClose}>
-        <Page
-          title={TITLE}
-          trailing={<IconButton icon="x" label="Close" onPress={onClose} />}
-          pinned={<LabelResult outcome={outcome} />}
-        >
-          {isStacked && <LabelExplanation outcome={outcome} />}
+    <Overlay label={TITLE} onClose={onClose}>
+      <Page
+        title={TITLE}
+        trailing={<IconButton icon="x" label="Close" onPress={onClose} />}
+        pinned={<LabelResult outcome={outcome} />}
+      >
+        {/* Empty at ordinary text sizes, where it only spaces the form from the card. */}
+        <View>{isStacked && <LabelExplanation outcome={outcome} />}</View>
+        <TextField
+          numeric
+          testID="label-dose"
+          title="Dose"
+          value={doseText}
+          onChangeText={(text) => change({ doseText: text })}
+          note={labelNumberNote(readLabelNumber(doseText, DOSE_UNITS, mark), mark)}
+          help=""
+        />
+        <FractionKeys onPress={(glyph) => change({ doseText: withFraction(doseText, glyph) })} />
+        <ChipGroup
+          label="Unit of the dose"
+          testID="label-dose-unit"
+          options={lastUsedFirst(DOSE_UNITS, initial.doseUnit)}
+          selected={doseUnit}
+          onSelect={(unit) => change({ doseUnit: unit, doseText: withoutUnit(doseText) })}
+        />
+        {doseUnit === 'capfuls' && (
           <TextField
             numeric
-            testID="label-dose"
-            title="Dose"
-            value={doseText}
-            onChangeText={(text) => change({ doseText: text })}
-            note={labelNumberNote(readLabelNumber(doseText, DOSE_UNITS, mark), mark)}
-            help=""
+            testID="label-cap"
+            title="Cap size in ml"
+            value={capText}
+            onChangeText={(text) => change({ capText: text })}
+            note={capNote(readCap(capText, mark), mark)}
           />
-          <FractionKeys onPress={(glyph) => change({ doseText: withFraction(doseText, glyph) })} />
+        )}
+        {doseUnit !== '%' && (
+          <TextField
+            numeric
+            testID="label-water"
+            title={doseUnit === 'parts' ? 'To this many parts of water' : 'In this much water'}
+            value={waterText}
+            onChangeText={(text) => change({ waterText: text })}
+            note={labelNumberNote(readLabelNumber(waterText, waterUnitsFor(doseUnit), mark), mark)}
+          />
+        )}
+        {isVolume(doseUnit) && (
           <ChipGroup
-            label="Unit of the dose"
-            testID="label-dose-unit"
-            options={lastUsedFirst(DOSE_UNITS, initial.doseUnit)}
-            selected={doseUnit}
-            onSelect={(unit) => change({ doseUnit: unit, doseText: withoutUnit(doseText) })}
+            label="Unit of the water"
+            testID="label-water-unit"
+            options={lastUsedFirst(WATER_UNITS, initial.waterUnit)}
+            selected={waterUnit}
+            onSelect={(unit) => change({ waterUnit: unit, waterText: withoutUnit(waterText) })}
           />
-          {doseUnit === 'capfuls' && (
-            <TextField
-              numeric
-              testID="label-cap"
-              title="Cap size in ml"
-              value={capText}
-              onChangeText={(text) => change({ capText: text })}
-              note={capNote(readCap(capText, mark), mark)}
-            />
-          )}
-          {doseUnit !== '%' && (
-            <TextField
-              numeric
-              testID="label-water"
-              title={doseUnit === 'parts' ? 'To this many parts of water' : 'In this much water'}
-              value={waterText}
-              onChangeText={(text) => change({ waterText: text })}
-              note={labelNumberNote(
-                readLabelNumber(waterText, waterUnitsFor(doseUnit), mark),
-                mark,
-              )}
-            />
-          )}
-          {isVolume(doseUnit) && (
-            <ChipGroup
-              label="Unit of the water"
-              testID="label-water-unit"
-              options={lastUsedFirst(WATER_UNITS, initial.waterUnit)}
-              selected={waterUnit}
-              onSelect={(unit) => change({ waterUnit: unit, waterText: withoutUnit(waterText) })}
-            />
-          )}
-          <Button
-            title="Use this ratio"
-            look="primary"
-            testID="label-apply"
-            disabled={!outcome.dose}
-            onPress={() => outcome.dose && onApply(outcome.dose, inputs)}
-          />
-        </Page>
-      </View>
-    </Modal>
+        )}
+        <Button
+          title="Use this ratio"
+          look="primary"
+          testID="label-apply"
+          disabled={!outcome.dose}
+          onPress={() => outcome.dose && onApply(outcome.dose, inputs)}
+        />
+      </Page>
+    </Overlay>
   );
 }
-
-const styles = StyleSheet.create({ sheet: { flex: 1 } });

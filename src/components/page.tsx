@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, space, TOUCH_TARGET } from '@/theme/tokens';
+import { MAX_CONTENT_WIDTH, radius, space, TOUCH_TARGET } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 import { Text } from './text';
@@ -47,6 +47,8 @@ export function Page({
   children,
 }: PageProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const pinsAt = useRef(Infinity);
+  const [isPinned, setPinned] = useState(false);
   const frame = {
     backgroundColor: useColors().background,
     paddingTop: insets.top,
@@ -85,13 +87,21 @@ export function Page({
             keyboardShouldPersistTaps="handled"
             stickyHeaderIndices={pinned ? [1] : undefined}
             style={clearOfPinned}
+            onScroll={
+              pinned
+                ? ({ nativeEvent }) => setPinned(nativeEvent.contentOffset.y > pinsAt.current)
+                : undefined
+            }
+            scrollEventThrottle={32}
             contentContainerStyle={[styles.gutters, styles.end]}
           >
-            <View>
+            <View onLayout={({ nativeEvent }) => (pinsAt.current = nativeEvent.layout.height)}>
               {header}
               {lead}
             </View>
-            <View>{pinned}</View>
+            <View>
+              <View style={isPinned && styles.lifted}>{pinned}</View>
+            </View>
             <View style={styles.body}>{children}</View>
           </ScrollView>
         )}
@@ -111,10 +121,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     minHeight: TOUCH_TARGET,
-    marginVertical: space.xs,
+    marginVertical: 2,
   },
   title: { flexGrow: 1, flexBasis: 200 },
   leading: { marginLeft: -space.md },
   trailing: { marginLeft: 'auto', marginRight: -space.md, maxWidth: '100%' },
+  lifted: { borderRadius: radius.card, boxShadow: '0 2px 8px #00000059' },
   body: { gap: space.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type PressableProps, View, type ViewProps } from 'react-native';
 
 import { choiceKeys } from './choice-keys';
 
@@ -15,23 +15,27 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   selected: Value | undefined;
-  onSelect: (value: Value) => void;
+  onSelect: (value: Value) => unknown;
   testID?: string;
 }
 
 export function RadioGroup({ label, ...props }: ViewProps & { label: string }): ReactElement {
-  return <View role="radiogroup" aria-label={label} {...choiceKeys} {...props} />;
+  return (
+    <View collapsable={false} role="radiogroup" aria-label={label} {...choiceKeys} {...props} />
+  );
 }
 
 /** What makes a `Touchable` one of a group's choices. */
 export function radioProps<Value>(
   { value, title, label = title }: Option<Value>,
-  { selected, onSelect }: Pick<ChoiceProps<Value>, 'selected' | 'onSelect'>,
-): { role: 'radio'; label: string; 'aria-checked': boolean; onPress: () => void } {
+  group: ChoiceProps<Value>,
+): PressableProps & { label: string } {
   return {
     role: 'radio',
     label,
-    'aria-checked': value === selected,
-    onPress: () => onSelect(value),
+    // VoiceOver does not say a group's name.
+    accessibilityHint: group.label,
+    'aria-checked': value === group.selected,
+    onPress: () => group.onSelect(value),
   };
 }

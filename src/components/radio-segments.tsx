@@ -10,12 +10,8 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 /** Radio buttons drawn as a segmented control. They grow and wrap with the text. */
-export function RadioSegments<Value extends string>({
-  label,
-  options,
-  testID,
-  ...choice
-}: ChoiceProps<Value>): ReactElement {
+export function RadioSegments<Value extends string>(choice: ChoiceProps<Value>): ReactElement {
+  const { label, options, testID } = choice;
   const colors = useColors();
   const isStacked = useStacked();
   return (

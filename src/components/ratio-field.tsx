@@ -40,7 +40,6 @@ export function RatioField({ part, isOnlyPart, text, help, ref, ...host }: Props
   const [typed, setTyped] = useState<string>();
   const [sheet, setSheet] = useState<LabelInputs | null>(null);
   const slip = text === typed ? doseTypedAsRatio(text, mark) : null;
-  const slipText = slip === null ? '' : writeRatio(slip, mark);
 
   function openSheet(doseText: string): void {
     const { doseUnit, waterUnit } = host.labelUnits;
@@ -88,8 +87,8 @@ export function RatioField({ part, isOnlyPart, text, help, ref, ...host }: Props
         beside={isOnlyPart && fromLabel}
       />
       <SlipPrompt
-        question={slipText && `That is very strong. Is ${slipText} the dose on the label?`}
-        onPress={() => openSheet(slipText)}
+        question={slip && `That is very strong. Is ${slip} the dose on the label?`}
+        onPress={() => openSheet(slip ?? '')}
       />
       {!isOnlyPart && fromLabel}
       {sheet && (

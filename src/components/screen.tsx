@@ -1,19 +1,18 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { useHiddenBehind } from '@/lib/use-hidden-behind';
 
 import { IconButton } from './button';
 import { Page, type PageProps } from './page';
 import { ToastHost } from './toast-host';
 
-/** In a browser, the tabs behind this one would otherwise still take keyboard focus. */
-const hidden = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
-
 /** A route's page. Toasts show at the foot of whichever screen is in front. */
 export function Screen(props: Omit<PageProps, 'footer'>): ReactElement {
   const isFocused = useIsFocused();
   return (
-    <View role="main" style={[styles.screen, !isFocused && hidden]}>
+    <View role="main" style={[styles.screen, useHiddenBehind()]}>
       <Page {...props} footer={isFocused && <ToastHost />} />
     </View>
   );

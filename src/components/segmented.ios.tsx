@@ -1,5 +1,5 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useFontScale } from '@/theme/text-size';
 import { textVariants, TOUCH_TARGET } from '@/theme/tokens';
@@ -17,17 +17,29 @@ export function Segmented<Value extends string>(props: ChoiceProps<Value>): Reac
     fontSize: Math.round(textVariants.body.size * useFontScale()),
     color: colors.text,
   };
+
+  // The control moves by itself, and stays there if the choice is refused. Only a new one goes back.
+  const [{ generation, tried }, setAttempt] = useState<{ generation: number; tried?: Value }>({
+    generation: 0,
+  });
+  if (tried !== undefined) setAttempt({ generation: generation + (tried === selected ? 0 : 1) });
+  async function choose(value: Value): Promise<void> {
+    await onSelect(value);
+    setAttempt({ generation, tried: value });
+  }
+
   if (useStacked()) return <RadioSegments {...props} />;
 
   return (
     <SegmentedControl
+      key={generation}
       testID={testID}
       accessibilityLabel={label}
       values={options.map(({ title }) => title)}
       selectedIndex={options.findIndex(({ value }) => value === selected)}
       onChange={({ nativeEvent }) => {
         const option = options[nativeEvent.selectedSegmentIndex];
-        if (option) onSelect(option.value);
+        if (option) void choose(option.value);
       }}
       fontStyle={font}
       activeFontStyle={font}

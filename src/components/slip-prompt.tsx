@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   prompt: {
     flexDirection: 'row',
     gap: space.xs,
-    marginBottom: space.sm,
+
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.control,

@@ -57,7 +57,9 @@ export function TextField({
         <InputBox
           {...props}
           label={label}
+          // Browsers take the first of these, and phones the second.
           aria-describedby={noteId}
+          accessibilityHint={shown?.text ?? help}
           isInvalid={shown?.isError}
           style={!isStacked && styles.grow}
           onChangeText={(text) => {

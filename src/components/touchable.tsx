@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useId } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { isStrayTap } from '@/lib/double-tap';
 import { TOUCH_TARGET } from '@/theme/tokens';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
@@ -17,12 +18,16 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** Everything that can be tapped: labelled, thumb-sized, and dimmed while pressed. */
-export function Touchable({ label, style, ...props }: Props): ReactElement {
+export function Touchable({ label, style, onPress, ...props }: Props): ReactElement {
+  const id = useId();
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...props}
+      onPress={(event) => {
+        if (!isStrayTap(id, event.nativeEvent)) onPress?.(event);
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -29,6 +29,7 @@ function explain<Value>(cause: Cause, wording: Wording<Value>): string {
     'not-a-number': NOT_A_NUMBER,
     negative: 'Must not be negative.',
     range: 'That is a range. Enter one number.',
+    fraction: 'Write the fraction as a decimal.',
     'too-many-decimals': wording.tooManyDecimals,
     'not-one-to-n': 'One side must be 1, as in 1:500.',
     'dose-as-ratio': 'That is a dose, not a ratio. Use From label.',

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
+import { showAmount } from './amount';
 import { moreSizes, recentSizes, showBatch, sizeRow } from './batch-size';
 import { hintFor } from './hint';
-import { doseTypedAsRatio, litresMeant } from './slip';
+import { amountMeant, doseTypedAsRatio } from './slip';
 
 function hint(ml, ratios, capMl = null) {
   return hintFor(
@@ -96,23 +97,31 @@ describe('batch sizes', () => {
 });
 
 test.each([
-  ['9', 'ml', 900_000],
-  ['4,5', 'ml', 450_000],
-  ['0.5', 'ml', 50_000],
+  ['9', 'ml', '9 L'],
+  ['4,5', 'ml', '4.5 L'],
+  ['0.5', 'ml', '0.5 L'],
+  ['0.002', 'L', '2 L'],
+  ['500', 'L', '500 ml'],
+  ['2000', 'L', '2000 ml'],
+  ['100', 'L', null],
+  ['500000', 'ml', null],
   ['50', 'ml', null],
   ['9 ml', 'ml', null],
-  ['0.009', 'L', null],
+  ['500 L', 'L', null],
   ['0', 'ml', null],
-])('the amount %s in %s may have meant the batch %j', (text, unit, batch) => {
-  expect(litresMeant(text, unit, '.')).toBe(batch);
+])('the amount %s in %s may have meant %j', (text, unit, expected) => {
+  const meant = amountMeant(text, unit, '.');
+  expect(meant && showAmount(meant.batch, meant.unit, '.')).toBe(expected);
 });
 
 test.each([
-  ['20', 200],
-  ['50', 500],
-  ['1', 10],
+  ['20', '20'],
+  ['50', '50'],
+  ['2,5', '2.5'],
+  ['1', '1'],
+  ['1/2', '1/2'],
   ['50.1', null],
   ['', null],
-])('the ratio %j may be a dose of %j tenths', (text, tenths) => {
-  expect(doseTypedAsRatio(text, '.')).toBe(tenths);
+])('the ratio %j may be the dose %j', (text, dose) => {
+  expect(doseTypedAsRatio(text, '.')).toBe(dose);
 });

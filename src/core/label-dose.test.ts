@@ -52,6 +52,7 @@ test.each([
   ['½', 0.5],
   ['1 1/2', 1.5],
   ['1½', 1.5],
+  ['1-1/2', 1.5],
   ['1 ½', 1.5],
   ['１½', 1.5],
   ['1⁄2', 0.5],
@@ -70,6 +71,8 @@ test.each([
   ['0/2', 'Must be more than 0.'],
   ['0.0001', 'Use 3 decimals at most.'],
   ['1-2', 'That is a range. Enter one number.'],
+  ['1/2-1', 'That is a range. Enter one number.'],
+  ['¼-½', 'That is a range. Enter one number.'],
   ['1 gallon', 'US and UK gallons differ. Pick one below.'],
   ['5 g', 'Type only the number here.'],
 ])('%s is refused: %s', (text, message) => {

@@ -1,3 +1,4 @@
+import type { PartLetter } from './dilution';
 import { figure, twoSignificantDigits } from './figure';
 import { type Fraction, fraction, isLess, over, plus, round, times } from './fraction';
 import {
@@ -46,6 +47,8 @@ export interface LabelDose {
   /** Set when the dose is in capfuls. */
   capMl: number | null;
 }
+
+export type LabelDoses = Partial<Record<PartLetter, LabelDose>>;
 
 export type LabelOutcome =
   { dose: LabelDose; problem?: undefined } | { dose: null; problem: string };

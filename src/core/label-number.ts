@@ -46,7 +46,7 @@ function readMeasured<Value>(
   });
 }
 
-/** Reads a dose or a quantity of water: a decimal, or "1/2", "½", "1 1/2" or "1½". */
+/** Reads a dose or a quantity of water: a decimal, or "1/2", "½", "1 1/2", "1-1/2" or "1½". */
 export function readLabelNumber(
   text: string,
   units: readonly string[],
@@ -55,7 +55,7 @@ export function readLabelNumber(
   return readMeasured(text, units, mark, (number): Reading<Fraction> => {
     // Only the glyph is normalised, and set apart, or "1½" would become "11/2".
     const spelled = tidy(number.replace(GLYPHS, (glyph) => ` ${glyph.normalize('NFKC')}`));
-    const parts = /^(?:(\d{1,6}) )?(\d{1,6}) ?\/ ?([1-9]\d{0,5})$/.exec(spelled);
+    const parts = /^(?:(\d{1,6})[ -])?(\d{1,6}) ?\/ ?([1-9]\d{0,5})$/.exec(spelled);
     if (!parts) {
       const reading = readNumber(number, LABEL_NUMBER, mark);
       return reading.status === 'ok'

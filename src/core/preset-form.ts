@@ -1,8 +1,11 @@
-import { type MixType, PART_LETTERS, type PartLetter } from './dilution';
+import { PART_LETTERS } from './dilution';
+import type { Draft } from './draft';
+import type { LabelDoses } from './label-dose';
 import { readCap, writeCap } from './label-number';
 import type { DecimalMark } from './number-text';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type PresetContent, textLength } from './preset';
-import { type RatioInputs, readRatios, writeRatios } from './ratio-inputs';
+import { writeRatio } from './ratio';
+import { RATIO_FIELD, type RatioInputs, readRatios, writeRatios } from './ratio-inputs';
 import { isEmpty } from './reading';
 import { storeRatios, tenthsOf } from './stored-ratios';
 
@@ -68,10 +71,27 @@ export function readForm(
   };
 }
 
-/** The note for label doses taken so far, by part: "Label: 20 ml per 4.5 L." */
-export function labelNote(wordings: Partial<Record<PartLetter, string>>, type: MixType): string {
-  if (type === 'single') return wordings.A ? `Label: ${wordings.A}.` : '';
-  return PART_LETTERS.flatMap((part) =>
-    wordings[part] ? [`Label, part ${part}: ${wordings[part]}.`] : [],
-  ).join('\n');
+/** "Label: 20 ml per 4.5 L.", for each part whose ratio is still the one that its label gave. */
+export function labelNote(doses: LabelDoses, inputs: RatioInputs, mark: DecimalMark): string {
+  const isSingle = inputs.type === 'single';
+  return PART_LETTERS.slice(0, isSingle ? 1 : 2)
+    .flatMap((part) => {
+      const dose = doses[part];
+      if (!dose || writeRatio(dose.ratioTenths, mark) !== inputs[RATIO_FIELD[part]]) return [];
+      return `Label${isSingle ? '' : `, part ${part}`}: ${dose.wording}.`;
+    })
+    .join('\n');
+}
+
+/** The form that "Save as fertilizer" starts from. */
+export function formOfDraft(draft: Draft, doses: LabelDoses, mark: DecimalMark): PresetForm {
+  const { type, ratioAText, ratioBText, capMl } = draft;
+  return {
+    name: '',
+    type,
+    ratioAText,
+    ratioBText,
+    capText: writeCap(capMl, mark),
+    note: labelNote(doses, draft, mark),
+  };
 }

@@ -56,10 +56,14 @@ describe('the form', () => {
     expect(preset).toMatchObject(readForm(formOf(preset, ','), ',').preset);
   });
 
-  test("notes each part's label", () => {
-    expect(labelNote({ A: '2 ml per 1 L', B: '1 %' }, 'two_part')).toBe(
-      'Label, part A: 2 ml per 1 L.\nLabel, part B: 1 %.',
-    );
+  test("notes each part's label, while its ratio is unchanged", () => {
+    const doses = {
+      A: { ratioTenths: 5000, wording: '2 ml per 1 L' },
+      B: { ratioTenths: 1000, wording: '1 %' },
+    };
+    const inputs = { type: 'two_part', ratioAText: '500', ratioBText: '100' };
+    expect(labelNote(doses, inputs, '.')).toBe('Label, part A: 2 ml per 1 L.\nLabel, part B: 1 %.');
+    expect(labelNote(doses, { ...inputs, ratioAText: '250' }, '.')).toBe('Label, part B: 1 %.');
   });
 });
 

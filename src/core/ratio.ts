@@ -6,13 +6,15 @@ import { type Reading, refuse } from './reading';
 /** A ratio of N is 1 part of concentrate in N parts of finished mix. It is held in tenths. */
 export const RATIO: NumberRule = { decimals: 1, min: 11, max: 1_000_000, likely: 'thousands' };
 
-/** Reads "500", "1:500", "500:1", "1/500", "500x", "x500", "500×" and "500倍", in tenths. */
+/** Reads "500", "1:500", "500:1", "1/500", "1 in 500", "500x", "x500", "500×" and "500倍", in tenths. */
 export function readRatio(text: string, mark: DecimalMark): Reading {
   return readField(text, mark, (tidied) => {
     if (/\d ?(ml|cc|tsp|tbsp|cap|drop|(fl\.? ?)?oz|%)|\bper\b/.test(tidied)) {
       return refuse('dose-as-ratio');
     }
-    const form = /^(?:1 ?[:/]|[x×]) ?(.+)$/.exec(tidied) ?? /^(.+?) ?(?:: ?1|[x×倍])$/.exec(tidied);
+    const form =
+      /^(?:1 ?[:/]|1 in |1 to |[x×]) ?(.+)$/.exec(tidied) ??
+      /^(.+?) ?(?:: ?1|[x×倍])$/.exec(tidied);
     if (!form && /^[\d., ]+[:/][\d., ]+$/.test(tidied)) return refuse('not-one-to-n');
 
     return readNumber(form?.[1] ?? tidied, RATIO, mark);

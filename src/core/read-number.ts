@@ -17,7 +17,7 @@ const TWO_READINGS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const UNGROUPED = /^(\d*)(?:[.,٫](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,٫](\d*))?$/;
 const GROUPED_IN_LAKHS = /^([1-9]\d?(,)(?:\d\d,)+\d{3})(?:\.(\d*))?$/;
-const RANGE = /\d[^\de]*(?:[-~]| to ).*\d/;
+const RANGE = /[\d¼-¾][^\de]*(?:[-~]| to ).*[\d¼-¾]/;
 
 /**
  * Folds other scripts' digits and marks into ASCII. NFKC would do most of this,
@@ -53,9 +53,10 @@ export function readField<Value>(
   const tidied = tidy(text);
   if (tidied === '') return refuse('empty');
   if (/^- ?[\d.,]/.test(tidied)) return refuse('negative');
-  if (RANGE.test(tidied)) return refuse('range');
 
   const reading = read(tidied);
+  if (reading.status === 'refused' && RANGE.test(tidied)) return refuse('range');
+
   const isPlain = PLAIN[mark].test(text.trim());
   return reading.status === 'ok' ? { ...reading, plain: reading.plain && isPlain } : reading;
 }
@@ -63,7 +64,7 @@ export function readField<Value>(
 /** Splits tidied text such as "2.5 l" into the number and the word after it, which may be "". */
 export function splitUnit(tidied: string): [number: string, unit: string] {
   const [, number = tidied, unit = ''] =
-    /^([\d\s.,٫'/¼-¾⅐-⅞]+?) ?([a-z%ℓ㎖][a-z. ]*)$/.exec(tidied) ?? [];
+    /^([\d\s.,٫'/¼-¾⅐-⅞-]+?) ?([a-z%ℓ㎖][a-z. ]*)$/.exec(tidied) ?? [];
   return [number, unit.replace(/\./g, '').trim()];
 }
 

@@ -5,6 +5,7 @@ export type Cause =
   | 'not-a-number'
   | 'negative'
   | 'range'
+  | 'fraction'
   | 'too-many-decimals'
   | 'not-one-to-n'
   | 'dose-as-ratio'

@@ -2,6 +2,6 @@
 
 export function listenForBrowserBack(): void {}
 
-export function guardBrowserBack(_ask: (goBack: () => void) => void): () => void {
+export function guardBrowserBack(_decide: (goBack: () => void) => void): () => void {
   return () => {};
 }

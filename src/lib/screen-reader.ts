@@ -5,6 +5,9 @@ export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }
 
+/** A phone keeps nothing of what it has said. */
+export function withdraw(_text: string): void {}
+
 /** Whether the user may need more than a few seconds to reach a button. */
 export function needsMoreTime(): Promise<boolean> {
   return AccessibilityInfo.isScreenReaderEnabled();

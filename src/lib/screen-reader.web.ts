@@ -3,6 +3,11 @@ export function announce(text: string): void {
   document.getElementById('announcer')?.replaceChildren(text);
 }
 
+/** The region can be read at any time, so a dose that no longer holds must leave it. */
+export function withdraw(text: string): void {
+  if (document.getElementById('announcer')?.textContent === text) announce('');
+}
+
 /**
  * Browsers do not tell whether a screen reader is on. But a screen reader's click,
  * like the keyboard's, has a click count of 0.

@@ -16,6 +16,7 @@ test('on iOS, a key that vanishes after a failed read is still unread, not empty
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('Failed to read storage file.'));
   await expect(storage.get('lost')).rejects.toThrow('Failed to read');
   await expect(storage.get('lost')).rejects.toThrow('still unread');
+  await expect(storage.set('other', 'value')).rejects.toThrow('still unread');
   await storage.remove('lost');
   expect(await storage.get('lost')).toBeNull();
 });

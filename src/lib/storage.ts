@@ -9,8 +9,9 @@ interface KeyValueStorage {
 }
 
 /**
- * When iOS cannot read a value's file, AsyncStorage reports it once and then forgets the key
- * until the next launch. A retry would find "nothing stored" and let a save overwrite the file.
+ * When iOS cannot read a value's file, AsyncStorage reports it once and drops the key from its
+ * index in memory. A retry would find "nothing stored", and any write would make the loss final
+ * by saving that index. So both are refused until a restart, or until the key is removed.
  */
 const unreadOnIos = new Set<string>();
 
@@ -24,7 +25,10 @@ export const storage: KeyValueStorage = {
     unreadOnIos.delete(key);
     return value;
   },
-  set: (key, value) => AsyncStorage.setItem(key, value),
+  async set(key, value) {
+    if (unreadOnIos.size > 0) throw new Error('A value is still unread');
+    await AsyncStorage.setItem(key, value);
+  },
   async remove(key) {
     await AsyncStorage.removeItem(key);
     unreadOnIos.delete(key);

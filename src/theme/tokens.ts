@@ -5,8 +5,6 @@ export const radius = { control: 12, card: 16, pill: 24 };
 export const TOUCH_TARGET = 48;
 /** On tablets and desktops the app stays a column. */
 export const MAX_CONTENT_WIDTH = 560;
-/** From this text scale on, what stood side by side is stacked. */
-export const STACK_FROM_SCALE = 1.5;
 
 export const LINE_HEIGHT = 1.3;
 
@@ -14,6 +12,7 @@ export const LINE_HEIGHT = 1.3;
 export const textVariants = {
   title: { size: 24, weight: 'bold', maxScale: 2 },
   figure: { size: 22, weight: 'bold', maxScale: 2.6 },
+  input: { size: 22, weight: 'bold', maxScale: 2 },
   heading: { size: 18, weight: 'bold', maxScale: 2.6 },
   strong: { size: 16, weight: 'bold', maxScale: 2.6 },
   body: { size: 16, weight: 'regular', maxScale: 3.6 },

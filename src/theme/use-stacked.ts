@@ -1,7 +1,9 @@
-import { useFontScale } from './text-size';
-import { STACK_FROM_SCALE } from './tokens';
+import { useWindowDimensions } from 'react-native';
 
-/** Whether text is so large that rows should become columns. */
+import { useFontScale } from './text-size';
+
+/** Whether text is so large that rows should become columns. A narrow phone gets there sooner. */
 export function useStacked(): boolean {
-  return useFontScale() >= STACK_FROM_SCALE;
+  const { width } = useWindowDimensions();
+  return useFontScale() >= (width < 375 ? 1.1 : 1.4);
 }

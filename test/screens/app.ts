@@ -29,7 +29,7 @@ export async function restart() {
 }
 
 export async function tap(element) {
-  fireEvent.press(element);
+  fireEvent.press(element, { nativeEvent: {} });
   await settle();
 }
 
@@ -39,7 +39,8 @@ export async function type(testID, text) {
 }
 
 export const button = (name) => screen.getByRole('button', { name });
-export const openTab = (name) => tap(screen.getByRole('tab', { name }));
+export const openTab = (name) =>
+  tap(screen.getByRole(/tab|button/, { name: new RegExp(`^${name}$`) }));
 export const valueOf = (testID) => screen.getByTestId(testID).props.value;
 export const results = () => screen.getAllByTestId(/^result-/).map(({ props }) => props.children);
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 
 import { writeDocument } from '@/lib/document-format';
 import { locale } from '@/lib/locale';
@@ -32,14 +32,33 @@ test('a comma phone gets commas, in figures and in fields', async () => {
 });
 
 test('number fields select their text, and have a decimal keypad with a Done key', async () => {
+  TextInput.prototype.setSelection = jest.fn();
   await launch();
+  await mixHyponex();
   for (const testID of ['amount', 'ratio-a']) {
+    fireEvent(screen.getByTestId(testID), 'focus');
     expect(screen.getByTestId(testID).props).toMatchObject({
       inputMode: 'decimal',
       enterKeyHint: 'done',
-      selectTextOnFocus: true,
     });
   }
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual([
+    [0, 4],
+    [0, 3],
+  ]);
+});
+
+test('a default unit that could not be saved is not left showing', async () => {
+  await launch();
+  await tap(screen.getByTestId('open-settings'));
+  const before = screen.getByTestId('default-unit');
+  disk.fails = (operation) => operation === 'set';
+  await choose('default-unit', 'L');
+  const after = screen.getByTestId('default-unit');
+  // iOS's own control has moved by itself, so it must have been replaced.
+  if (Platform.OS === 'ios')
+    expect([after === before, after.props.selectedIndex]).toEqual([false, 0]);
+  else expect(screen.getByRole('radio', { name: 'ml, millilitres' })).toBeChecked();
 });
 
 test('the label sheet fills in the ratio, and the back button closes it', async () => {

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SlipPrompt } from '@/components/slip-prompt';
 import { TextField } from '@/components/text-field';
 import { UnitSwitch } from '@/components/unit-switch';
-import { amountNote, readAmount, showAmount } from '@/core/amount';
-import { litresMeant } from '@/core/slip';
-import { setAmountText, setBatch, setUnit, useDraft } from '@/features/data/draft';
+import { amountNote, readAmount } from '@/core/amount';
+import { setAmountText, setUnit, useDraft } from '@/features/data/draft';
 import { locale } from '@/lib/locale';
 
 /** One element for the life of the app, so typing in the field does not render it again. */
@@ -16,28 +14,18 @@ export function AmountField(): ReactElement {
   const { mark } = locale;
   const text = useDraft((draft) => draft.amountText);
   const unit = useDraft((draft) => draft.unit);
-  const meant = litresMeant(text, unit, mark);
   return (
-    <>
-      <TextField
-        numeric
-        testID="amount"
-        title="Target amount"
-        label={`Target amount in ${unit === 'L' ? 'litres' : 'millilitres'}`}
-        value={text}
-        onChangeText={setAmountText}
-        note={amountNote(readAmount(text, unit, mark), unit, mark)}
-        help=""
-        beside={unitToggle}
-      />
-      <SlipPrompt
-        question={meant === null ? null : `Did you mean ${showAmount(meant, 'L', mark)}?`}
-        onPress={() => {
-          setUnit('L');
-          if (meant !== null) setBatch(meant);
-        }}
-      />
-    </>
+    <TextField
+      numeric
+      testID="amount"
+      title="Target amount"
+      label={`Target amount in ${unit === 'L' ? 'litres' : 'millilitres'}`}
+      value={text}
+      onChangeText={setAmountText}
+      note={amountNote(readAmount(text, unit, mark), unit, mark)}
+      help=""
+      beside={unitToggle}
+    />
   );
 }
 

@@ -9,6 +9,7 @@ import { StorageNotice } from '@/components/storage-notice';
 import { DOCUMENTS } from '@/features/data/documents';
 
 import { AmountField } from './amount-field';
+import { AmountSlip } from './amount-slip';
 import { BatchSizes } from './batch-sizes';
 import { DoseHeadline } from './dose-headline';
 import { DraftRatios } from './draft-ratios';
@@ -46,6 +47,7 @@ export function CalculateScreen(): ReactElement {
         <AmountField />
         <BatchSizes />
       </View>
+      <AmountSlip />
       <DraftRatios />
       <StrengthChips />
       <SaveButtons />

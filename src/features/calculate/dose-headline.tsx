@@ -82,7 +82,7 @@ function PartMark({ part }: { part: PartLetter }): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.mark, { backgroundColor: part === 'A' ? colors.accent : colors.partB }]}>
-      <Text variant="tab" color="onAccent" isBold>
+      <Text variant="tab" color="onAccent" isBold allowFontScaling={false}>
         {part}
       </Text>
     </View>

@@ -13,7 +13,7 @@ import { useStacked } from '@/theme/use-stacked';
 import { useResult } from './use-result';
 
 /** The height of the longest hint, and of the two-part steps, on a roomy and on a narrow card. */
-const ROOM = { roomy: { hint: 48, steps: 38 }, narrow: { hint: 74, steps: 56 } };
+const ROOM = { roomy: { hint: 48, steps: 37 }, narrow: { hint: 74, steps: 56 } };
 const NARROW_BELOW = 310;
 
 /** A line never breaks between a number and its unit. */
@@ -64,7 +64,7 @@ function Words({ isStacked }: { isStacked: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { justifyContent: 'center', marginBottom: space.xs },
+  hint: { justifyContent: 'center', marginBottom: 2 },
   line: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   offer: { paddingHorizontal: space.sm, borderWidth: 1, borderRadius: radius.control },

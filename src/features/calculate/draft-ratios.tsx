@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { RatioFields } from '@/components/ratio-fields';
-import { setCap, setRatioText, setType, useDraft } from '@/features/data/draft';
+import { noteLabelDose, setRatioText, setType, useDraft } from '@/features/data/draft';
 import { rememberLabelUnits, useLabelUnits } from '@/features/data/settings';
 
 export function DraftRatios(): ReactElement {
@@ -21,8 +21,8 @@ export function DraftRatios(): ReactElement {
       labelUnits={useLabelUnits()}
       onChangeType={setType}
       onChangeText={setRatioText}
-      onLabelDose={(_part, dose, units) => {
-        if (dose.capMl !== null) setCap(dose.capMl);
+      onLabelDose={(part, dose, units) => {
+        noteLabelDose(part, dose);
         rememberLabelUnits(units);
       }}
     />

@@ -90,7 +90,12 @@ function Announcement({ rows }: { rows: Row[] }): null {
 
 const styles = StyleSheet.create({
   // It tucks under the pinned headline, so that the two read as one card.
-  card: { gap: 2, marginTop: -2 * radius.card, paddingTop: 2 * radius.card, paddingBottom: 10 },
-  rows: { gap: space.sm, paddingTop: 6, borderTopWidth: 1 },
+  card: {
+    gap: 2,
+    marginTop: -2 * radius.card,
+    paddingTop: 2 * radius.card,
+    paddingBottom: space.sm,
+  },
+  rows: { gap: space.sm, paddingTop: space.xs, borderTopWidth: 1 },
   sideBySide: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -4,6 +4,7 @@ import type { Unit } from '@/core/amount';
 import type { MixType, PartLetter } from '@/core/dilution';
 import * as drafts from '@/core/draft';
 import { draftOf, type HistoryEntry } from '@/core/history';
+import type { LabelDose, LabelDoses } from '@/core/label-dose';
 import type { Preset } from '@/core/preset';
 import { RATIO_FIELD } from '@/core/ratio-inputs';
 import { locale } from '@/lib/locale';
@@ -36,8 +37,12 @@ export function setRatioText(part: PartLetter, text: string): void {
   changeDraft((draft) => ({ ...draft, [RATIO_FIELD[part]]: text }));
 }
 
-export function setCap(capMl: number): void {
-  changeDraft((draft) => ({ ...draft, capMl }));
+/** The label doses last taken on Calculate, which "Save as fertilizer" puts in the note. */
+export const labelDoses = create<LabelDoses>(() => ({}));
+
+export function noteLabelDose(part: PartLetter, dose: LabelDose): void {
+  labelDoses.setState({ [part]: dose });
+  changeDraft((draft) => ({ ...draft, capMl: dose.capMl ?? draft.capMl }));
 }
 
 export function setStrength(strength: drafts.Strength): void {

@@ -1,22 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { writeCap } from '@/core/label-number';
 import type { Preset } from '@/core/preset';
-import { BLANK_FORM, formOf, type PresetForm } from '@/core/preset-form';
+import { BLANK_FORM, formOf, formOfDraft, type PresetForm } from '@/core/preset-form';
 import { presetsDocument } from '@/features/data/documents';
-import { selectPreset, useDraft } from '@/features/data/draft';
+import { selectPreset, useDraft, labelDoses } from '@/features/data/draft';
 import { usePreset } from '@/features/data/presets';
 import { newId } from '@/lib/id';
 import { locale } from '@/lib/locale';
 
 import { MissingPreset } from './missing-preset';
 import { PresetEditor } from './preset-editor';
-
-function formOfDraft(): PresetForm {
-  const { type, ratioAText, ratioBText, capMl } = useDraft.getState();
-  return { ...BLANK_FORM, type, ratioAText, ratioBText, capText: writeCap(capMl, locale.mark) };
-}
 
 /** `?id=` edits a user preset, and `?from=calculate` starts from the manual calculation. */
 export default function EditorScreen(): ReactElement {
@@ -30,7 +24,12 @@ export default function EditorScreen(): ReactElement {
   if (!start && stored?.source === 'user')
     setStart({ id: stored.id, form: formOf(stored, locale.mark) });
   if (!start && id === undefined && !isLoading) {
-    setStart({ id: newId(), form: isFromCalculate ? formOfDraft() : BLANK_FORM });
+    setStart({
+      id: newId(),
+      form: isFromCalculate
+        ? formOfDraft(useDraft.getState(), labelDoses.getState(), locale.mark)
+        : BLANK_FORM,
+    });
   }
   if (!start) return <MissingPreset />;
 

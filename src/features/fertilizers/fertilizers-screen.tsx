@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { router, useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/button';
@@ -17,6 +17,7 @@ import { space } from '@/theme/tokens';
 
 import { type ListRow, listRows } from './list-rows';
 import { ManualRow, PresetRow } from './preset-row';
+import { useRevealAdded } from './use-reveal-added';
 
 const notice = <StorageNotice document={presetsDocument} />;
 
@@ -30,18 +31,7 @@ export default function FertilizersScreen(): ReactElement {
     [search, query, isReady],
   );
   const list = useRef<FlashListRef<ListRow>>(null);
-
-  // A preset added while this screen was behind is brought into view, past any search.
-  const seen = useRef<number | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      const wasAdded = seen.current !== null && presets.length > seen.current;
-      if (wasAdded && query !== '') return setQuery('');
-      seen.current = isReady ? presets.length : null;
-      const index = rows.findIndex((row) => row.kind === 'preset' && row.preset.source === 'user');
-      if (wasAdded) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    }, [presets, isReady, query, rows]),
-  );
+  useRevealAdded(list, isReady ? presets.length : null, query, setQuery);
 
   return (
     <Screen
@@ -69,7 +59,7 @@ export default function FertilizersScreen(): ReactElement {
           value={query}
           onChangeText={(text) => {
             setQuery(text);
-            list.current?.scrollToOffset({ offset: 0 });
+            list.current?.scrollToOffset({ offset: 0, animated: false });
           }}
           style={styles.search}
         />

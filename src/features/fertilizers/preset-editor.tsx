@@ -56,7 +56,10 @@ interface Props {
 
 export function PresetEditor({ title, id, initial, onSaved }: Props): ReactElement {
   const { mark } = locale;
-  const { control, handleSubmit, formState } = useForm({ defaultValues: initial, resolver });
+  const { control, getValues, handleSubmit, formState } = useForm({
+    defaultValues: initial,
+    resolver,
+  });
   const { isDirty, isSubmitted } = formState;
   const name = useField(control, 'name');
   const type = useField(control, 'type');
@@ -80,11 +83,11 @@ export function PresetEditor({ title, id, initial, onSaved }: Props): ReactEleme
     setSaved((first) => first ?? preset);
   });
 
-  const fromLabel = useRef({ wordings: {}, note: '' });
+  const fromLabel = useRef({ doses: {}, note: '' });
   function onLabelDose(part: PartLetter, dose: LabelDose, units: LabelUnits): void {
-    const wordings = { ...fromLabel.current.wordings, [part]: dose.wording };
+    const doses = { ...fromLabel.current.doses, [part]: dose };
     const isUsersOwn = note.value.trim() !== '' && note.value !== fromLabel.current.note;
-    fromLabel.current = { wordings, note: labelNote(wordings, type.value) };
+    fromLabel.current = { doses, note: labelNote(doses, getValues(), mark) };
     if (!isUsersOwn) note.onChangeText(fromLabel.current.note);
     if (dose.capMl !== null) cap.onChangeText(writeCap(dose.capMl, mark));
     rememberLabelUnits(units);

@@ -19,13 +19,19 @@ interface Props {
 export function SwipeToDelete({ rowId, onDelete, children }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   useLayoutEffect(() => swipeable.current?.reset(), [rowId]);
+
+  /** For a deletion that failed, and for the next row in this view. Only `close` gives it back its taps. */
+  function shut(): void {
+    swipeable.current?.reset();
+    swipeable.current?.close();
+  }
+
   return (
     <Swipeable
       ref={swipeable}
       rightThreshold={THRESHOLD}
       renderRightActions={renderBackdrop}
-      // Also closes a row whose deletion failed, or that comes back in the same view on undo.
-      onSwipeableWillOpen={() => void onDelete().then(() => swipeable.current?.reset())}
+      onSwipeableWillOpen={() => void onDelete().then(shut)}
     >
       {children}
     </Swipeable>

@@ -35,7 +35,7 @@ export default function SettingsScreen(): ReactElement {
           label="Default unit"
           testID="default-unit"
           selected={defaultUnit}
-          onSelect={(unit) => void setDefaultUnit(unit)}
+          onSelect={setDefaultUnit}
         />
       </Section>
       <Section title="Rounding display">

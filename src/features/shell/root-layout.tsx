@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { ConfirmHost } from '@/components/confirm-host';
 import { loadLists, startData } from '@/features/data/start';
@@ -10,8 +11,12 @@ import { SystemTheme } from '@/theme/system-theme';
 startData();
 listenForBrowserBack();
 
-/** Screens draw their own headers, which wrap at large text sizes. */
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = {
+  // Screens draw their own headers, which wrap at large text sizes.
+  headerShown: false,
+  // On the web a card takes the screen behind it out of the layout, and a list there loses its place.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 export function RootLayout(): ReactElement {
   useEffect(() => void loadLists(), []);

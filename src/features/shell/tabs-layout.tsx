@@ -1,11 +1,12 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { choiceKeys } from '@/components/choice-keys';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useHiddenBehind } from '@/lib/use-hidden-behind';
 import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
@@ -14,6 +15,9 @@ const TABS: { route: string; title: string; icon: IconName }[] = [
   { route: 'fertilizers', title: 'Fertilizers', icon: 'list' },
   { route: 'history', title: 'History', icon: 'clock' },
 ];
+
+/** iOS has no trait for a tab, and would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -37,15 +41,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
     paddingBottom: insets.bottom,
   };
   return (
-    <View role="navigation" style={[styles.bar, paint]}>
-      <View role="tablist" {...choiceKeys} style={styles.tabs}>
+    <View role="navigation" style={[styles.bar, paint, useHiddenBehind()]}>
+      <View collapsable={false} role="tablist" {...choiceKeys} style={styles.tabs}>
         {TABS.map(({ route, title, icon }) => {
           const isSelected = state.routes[state.index]?.name === route;
           const color = isSelected ? 'accent' : 'muted';
           return (
             <Touchable
               key={route}
-              role="tab"
+              role={TAB_ROLE}
               label={title}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route)}
@@ -66,5 +70,5 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  tab: { flex: 1, gap: 2, paddingTop: 8, paddingBottom: 6 },
+  tab: { flex: 1, gap: 2, paddingTop: 6, paddingBottom: 4 },
 });

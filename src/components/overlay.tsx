@@ -1,0 +1,34 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Modal, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { guardBrowserBack } from '@/lib/browser-back';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A sheet or dialog. It holds the focus, and every platform's way of going back closes it. */
+export function Overlay({ label, onClose, style, children }: Props): ReactElement {
+  const onBrowserBack = useEffectEvent(onClose);
+  useEffect(() => guardBrowserBack(() => onBrowserBack()), []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {/* A view that React Native flattened away would never get VoiceOver's escape gesture. */}
+      <View collapsable={false} onAccessibilityEscape={onClose} style={[styles.fill, style]}>
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

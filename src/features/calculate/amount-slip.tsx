@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { SlipPrompt } from '@/components/slip-prompt';
+import { showAmount } from '@/core/amount';
+import { amountMeant } from '@/core/slip';
+import { setBatch, setUnit, useDraft } from '@/features/data/draft';
+import { locale } from '@/lib/locale';
+
+/** Goes under the batch sizes, so that none of them moves as a finger comes down on it. */
+export function AmountSlip(): ReactElement {
+  const meant = amountMeant(
+    useDraft((draft) => draft.amountText),
+    useDraft((draft) => draft.unit),
+    locale.mark,
+  );
+  return (
+    <SlipPrompt
+      question={meant && `Did you mean ${showAmount(meant.batch, meant.unit, locale.mark)}?`}
+      onPress={() => {
+        if (!meant) return;
+        setUnit(meant.unit);
+        setBatch(meant.batch);
+      }}
+    />
+  );
+}
