@@ -26,7 +26,7 @@ export function readAmount(text: string, unit: Unit, mark: DecimalMark): Reading
     const [number, word] = splitUnit(tidied);
     const named = typedUnit(tidied);
     if (word && !named) return refuse('unknown-unit');
-    if (/[/¼-¾⅐-⅞]/.test(number)) return refuse('fraction');
+    if (/\d ?\/ ?\d|[¼-¾⅐-⅞]/.test(number)) return refuse('fraction');
     return readNumber(number, AMOUNT[named ?? unit], mark);
   });
 }

@@ -85,6 +85,7 @@ test.each([
   ['ml', '1,500 l', '1.5 L'],
   ['ml', '10.1234', 'error: Use 2 decimals at most in ml.'],
   ['ml', '2 gal', 'error: Use ml or L. Gallon cans are under More.'],
+  ['L', 'n/a', 'error: not a number'],
   ['L', '1/2', 'error: Write the fraction as a decimal.'],
   ['L', '1-2 L', 'error: a range'],
   ['L', '500ml', '500 ml'],
