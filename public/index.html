@@ -77,6 +77,13 @@
         box-shadow: none;
       }
 
+      .figure {
+        font-family: Figtree, system-ui, sans-serif;
+        font-weight: 700;
+        font-variant-numeric: tabular-nums;
+        white-space: pre;
+      }
+
       #announcer {
         position: fixed;
         top: 0;

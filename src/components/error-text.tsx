@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Alert } from './spoken';
+import { Alert } from './alert';
 import { Text } from './text';
 
 export function ErrorText({ children }: { children: string }): ReactElement {

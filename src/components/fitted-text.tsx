@@ -1,54 +1,25 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { useFonts } from '@/theme/fonts';
-import { useFontScale } from '@/theme/text-size';
-import { MAX_CONTENT_WIDTH, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
-
-/** The widths of Figtree Bold's characters, in ems, rounded up. Its tabular digits are all alike. */
-const EMS: Record<string, number> = { ' ': 0.28, '.': 0.28, ',': 0.28, ':': 0.28, l: 0.28, m: 0.9 };
-const DIGIT_EMS = 0.64;
-
-/** The width inside a card that spans the screen. */
-export function useCardWidth(): number {
-  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 4 * space.lg;
-}
-
-interface Line {
-  /** The same whatever the text, so a longer figure never moves what is under it. */
-  lineHeight: number;
-  /** The font size at which the text stays on one line. */
-  fit: (text: string) => number;
-}
-
-/** A line of figures at `size` times the user's text scale, or smaller where `width` demands it. */
-export function useLine(width: number, size: number, maxScale: number): Line {
-  const wanted = size * Math.min(useFontScale(), maxScale);
-  return {
-    lineHeight: Math.ceil(wanted * 1.2),
-    fit(text) {
-      const ems = Array.from(text).reduce((sum, letter) => sum + (EMS[letter] ?? DIGIT_EMS), 0);
-      return Math.min(wanted, Math.floor(width / ems));
-    },
-  };
-}
 
 export interface FittedSize {
   fontSize: number;
   lineHeight?: number;
 }
 
+export interface FittedTextProps extends FittedSize {
+  testID?: string;
+  children: ReactNode;
+}
+
 /** A bold figure at a size from `useLine`, which has already allowed for the user's text size. */
-export const FittedText = memo(function FittedText({
-  fontSize,
-  lineHeight,
-  ...props
-}: TextProps & FittedSize): ReactElement {
+export function FittedText({ fontSize, lineHeight, ...props }: FittedTextProps): ReactElement {
   const paint = { fontSize, lineHeight, color: useColors().text };
   return (
     <Text {...props} allowFontScaling={false} style={[useFonts().bold, styles.figure, paint]} />
   );
-});
+}
 
 const styles = StyleSheet.create({ figure: { fontVariant: ['tabular-nums'] } });

@@ -8,10 +8,11 @@ import { locale } from '@/lib/locale';
 import { useAnnouncement } from '@/lib/use-announcement';
 import { useFontScale } from '@/theme/text-size';
 import { LINE_HEIGHT, space, textVariants } from '@/theme/tokens';
+import { useCardWidth, useLine } from '@/theme/use-line';
 import { useStacked } from '@/theme/use-stacked';
 
 import { Card } from './card';
-import { FittedText, useCardWidth, useLine } from './fitted-text';
+import { FittedText } from './fitted-text';
 import { Spoken } from './spoken';
 import { Text } from './text';
 

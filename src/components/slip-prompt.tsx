@@ -6,8 +6,8 @@ import { useSettled } from '@/lib/use-settled';
 import { radius, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
+import { Alert } from './alert';
 import { Icon } from './icon';
-import { Alert } from './spoken';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

@@ -5,9 +5,9 @@ import type { Damage } from '@/lib/document-format';
 import type { DocumentState, DocumentStore } from '@/lib/document-store';
 import { space } from '@/theme/tokens';
 
+import { Alert } from './alert';
 import { Button } from './button';
 import { Card } from './card';
-import { Alert } from './spoken';
 import { Text } from './text';
 
 /** The part of a document store that is the same whatever it holds. */

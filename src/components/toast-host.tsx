@@ -5,9 +5,9 @@ import { hideToast, type Toast, useToasts } from '@/lib/toast';
 import { radius, space, TOUCH_TARGET } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
+import { Alert } from './alert';
 import { IconButton } from './button';
 import { Rise } from './rise';
-import { Alert } from './spoken';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
-import { type FittedSize, FittedText, useCardWidth, useLine } from '@/components/fitted-text';
+import { type FittedSize, FittedText } from '@/components/fitted-text';
 import { Spoken } from '@/components/spoken';
 import { Text } from '@/components/text';
 import { PART_LETTERS, type PartLetter } from '@/core/dilution';
 import { space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
+import { useCardWidth, useLine } from '@/theme/use-line';
 import { useStacked } from '@/theme/use-stacked';
 
 import { DASH, type Result, useParts, useResult } from './use-result';
@@ -34,17 +35,19 @@ export function DoseHeadline(): ReactElement {
   return (
     <Card color="resultCard" style={styles.card}>
       <SpokenDoses>
-        {hasVerb && <FittedText fontSize={fontSize / 2}>{'Add  '}</FittedText>}
-        <View testID="dose" style={[styles.doses, isSideBySide && styles.row]}>
-          {parts.map((part, index) => (
-            <View
-              key={part}
-              style={[styles.dose, { height: lineHeight }, isSideBySide && styles.half]}
-            >
-              {!isSingle && <PartMark part={part} />}
-              <Dose index={index} fontSize={fontSize} lineHeight={lineHeight} />
-            </View>
-          ))}
+        <View style={styles.line}>
+          {hasVerb && <FittedText fontSize={fontSize / 2}>{'Add  '}</FittedText>}
+          <View testID="dose" style={[styles.doses, isSideBySide && styles.row]}>
+            {parts.map((part, index) => (
+              <View
+                key={part}
+                style={[styles.dose, { height: lineHeight }, isSideBySide && styles.half]}
+              >
+                {!isSingle && <PartMark part={part} />}
+                <Dose index={index} fontSize={fontSize} lineHeight={lineHeight} />
+              </View>
+            ))}
+          </View>
         </View>
       </SpokenDoses>
     </Card>
@@ -60,11 +63,7 @@ function speakDoses({ figures }: Result): string {
 }
 
 function SpokenDoses({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Spoken label={useResult(speakDoses)} style={styles.line}>
-      {children}
-    </Spoken>
-  );
+  return <Spoken label={useResult(speakDoses)}>{children}</Spoken>;
 }
 
 function Dose({ index, ...size }: FittedSize & { index: number }): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCardWidth } from '@/components/fitted-text';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { setBatch } from '@/features/data/draft';
 import { useFontScale } from '@/theme/text-size';
 import { radius, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
+import { useCardWidth } from '@/theme/use-line';
 import { useStacked } from '@/theme/use-stacked';
 
 import { useResult } from './use-result';

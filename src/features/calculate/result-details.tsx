@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
-import { type FittedSize, FittedText, useCardWidth, useLine } from '@/components/fitted-text';
+import { type FittedSize, FittedText } from '@/components/fitted-text';
 import { Spoken } from '@/components/spoken';
 import { Text } from '@/components/text';
 import type { Figure, MixFigures } from '@/core/figure';
 import { useAnnouncement } from '@/lib/use-announcement';
 import { radius, space } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
+import { useCardWidth, useLine } from '@/theme/use-line';
 import { useStacked } from '@/theme/use-stacked';
 
 import { DoseHint } from './dose-hint';
