@@ -77,6 +77,8 @@ export function drive(page, url) {
         await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step) });
         await page.waitForTimeout(20);
       }
+      // A finger lifted in motion starts a fling, and Chromium spends the next tap on stopping it.
+      await page.waitForTimeout(200);
       await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     },
 

@@ -99,9 +99,7 @@ export function Page({
               {header}
               {lead}
             </View>
-            <View>
-              <View style={isPinned && styles.lifted}>{pinned}</View>
-            </View>
+            <View style={isPinned && styles.lifted}>{pinned}</View>
             <View style={styles.body}>{children}</View>
           </ScrollView>
         )}

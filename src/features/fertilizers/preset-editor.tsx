@@ -40,7 +40,7 @@ function useField<Name extends keyof PresetForm>(
   name: Name,
 ): { ref: RefCallBack; value: PresetForm[Name]; onChangeText: (text: string) => void } {
   const { ref, value, onChange } = useController({ control, name }).field;
-  return { ref, value: value, onChangeText: onChange };
+  return { ref, value, onChangeText: onChange };
 }
 
 function errorNote(text: string | undefined): FieldNote | null {
