@@ -74,7 +74,10 @@ test.describe('on a US phone', () => {
 
   test('1 tsp per US gallon in a 2-gallon can', async ({ app }) => {
     await fromLabel(app, '1', 'tsp', '1', 'US gal');
+    const before = await app.radio('2 US gal').boundingBox();
     await app.radio('2 US gal').tap();
+    await expect(app.radio('2 US gal')).toBeChecked();
+    expect(await app.radio('2 US gal').boundingBox()).toEqual(before);
     await expect(app.id('dose-hint')).toHaveText('That is 2 tsp of 5 ml. Top up to 2 US gal.');
   });
 });

@@ -10,16 +10,24 @@ import { Touchable } from './touchable';
 interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   title: string;
   isSelected?: boolean;
+  /** Bold text is wider, which can push a chip in a full row on to the next line. */
+  isBold?: boolean;
 }
 
-export function Chip({ title, isSelected = false, style, ...props }: Props): ReactElement {
+export function Chip({
+  title,
+  isSelected = false,
+  isBold = isSelected,
+  style,
+  ...props
+}: Props): ReactElement {
   const colors = useColors();
   const paint = isSelected
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.card, borderColor: colors.hairline };
   return (
     <Touchable {...props} style={[styles.chip, paint, style]}>
-      <Text isBold={isSelected} color={isSelected ? 'onAccent' : 'text'} style={styles.title}>
+      <Text isBold={isBold} color={isSelected ? 'onAccent' : 'text'} style={styles.title}>
         {title}
       </Text>
     </Touchable>

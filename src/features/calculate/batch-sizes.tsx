@@ -64,6 +64,7 @@ function SizeChip({ size, onChosen }: { size: number; onChosen: () => void }): R
       label={title}
       aria-checked={isSelected}
       isSelected={isSelected}
+      isBold={false}
       style={chipRow.filling}
       onPress={() => {
         setBatch(size);
