@@ -7,7 +7,6 @@ import { useColors } from '@/theme/use-colors';
 
 /** Code points in public/fonts/Feather.ttf. */
 const GLYPHS = {
-  'alert-circle': '\uf102',
   'arrow-left': '\uf110',
   check: '\uf12b',
   'chevron-right': '\uf130',

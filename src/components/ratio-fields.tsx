@@ -1,13 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import {
-  MIX_TYPES,
-  type MixType,
-  PART_LETTERS,
-  type PartLetter,
-  TYPE_NAMES,
-} from '@/core/dilution';
+import { MIX_TYPES, type MixType, type PartLetter, partsOf, TYPE_NAMES } from '@/core/dilution';
 import { ratioHelp } from '@/core/ratio-help';
 import { RATIO_FIELD, type RatioInputs, readRatios } from '@/core/ratio-inputs';
 import { locale } from '@/lib/locale';
@@ -31,7 +25,7 @@ interface Props extends RatioFieldHost {
 export function RatioFields({ inputs, onChangeType, refs, ...host }: Props): ReactElement {
   const isSingle = inputs.type === 'single';
   const isSideBySide = !useStacked();
-  const parts = isSingle ? PART_LETTERS.slice(0, 1) : PART_LETTERS;
+  const parts = partsOf(inputs.type);
   const ratios = readRatios(inputs, locale.mark);
   const help = ratioHelp(ratios, locale.mark);
 

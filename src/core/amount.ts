@@ -1,7 +1,7 @@
 import { type FieldNote, noteFor } from './field-note';
-import { measureNamed } from './measure';
+import { typedMeasure } from './measure';
 import { type DecimalMark, writePlain } from './number-text';
-import { type NumberRule, readField, readNumber, splitUnit, tidy } from './read-number';
+import { type NumberRule, readField, readNumber, splitUnit } from './read-number';
 import { type Reading, refuse } from './reading';
 
 export const UNITS = ['ml', 'L'] as const;
@@ -16,8 +16,7 @@ export const AMOUNT: Record<Unit, NumberRule> = {
 
 /** The unit that the text itself names, as in "2 L". It wins over the toggle. */
 export function typedUnit(text: string): Unit | undefined {
-  const measure = measureNamed(splitUnit(tidy(text))[1]);
-  return UNITS.find((unit) => unit === measure);
+  return typedMeasure(text, UNITS);
 }
 
 /** Reads a target amount, in hundredths of a millilitre. */

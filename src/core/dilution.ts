@@ -8,6 +8,10 @@ export const TYPE_NAMES: Record<MixType, string> = { single: 'Single', two_part:
 export const PART_LETTERS = ['A', 'B'] as const;
 export type PartLetter = (typeof PART_LETTERS)[number];
 
+export function partsOf(type: MixType): PartLetter[] {
+  return type === 'single' ? ['A'] : ['A', 'B'];
+}
+
 /** Valid inputs, as integers. */
 export interface Mix {
   /** The target amount, in hundredths of a millilitre. */

@@ -11,7 +11,6 @@ const UNIT_WORDS: Record<Unit, string> = { ml: 'millilitre', L: 'litre' };
 export interface Figure {
   /** "4.0", or "<0.1" for a volume that would round to nothing. */
   digits: string;
-  unit: Unit;
   /** "4.0 ml" */
   text: string;
   /** "4 millilitres" */
@@ -26,7 +25,6 @@ export function figure(ml: Fraction, unit: Unit, mark: DecimalMark, tie: Tie = '
   const spoken = speakUnits(`${writePlain(steps, decimals, mark)} ${unit}`);
   return {
     digits,
-    unit,
     text: `${digits} ${unit}`,
     spoken: rounded === 0 ? `less than ${spoken}` : spoken,
   };

@@ -1,7 +1,6 @@
 import { type Fraction, fraction, isLess, over, round, times } from './fraction';
-import { CAP } from './label-number';
+import { exactCap } from './label-number';
 import { MEASURE_ML } from './measure';
-import { toSteps } from './number-text';
 
 /** A count of spoons, caps or drops that comes close to a dose. */
 export interface KitchenMeasure {
@@ -42,8 +41,7 @@ export function inDrops(dose: Fraction): KitchenMeasure | undefined {
 
 /** The bottle's own cap and one spoon, each only where it is within 5 % of the dose. */
 export function inCapsAndSpoons(dose: Fraction, capMl: number | null): KitchenMeasure[] {
-  const cap =
-    capMl === null ? undefined : nearest(dose, 'cap', fraction(toSteps(capMl, CAP.decimals), 1000));
+  const cap = capMl === null ? undefined : nearest(dose, 'cap', exactCap(capMl));
   const spoon = nearest(dose, 'tbsp', MEASURE_ML.tbsp) ?? nearest(dose, 'tsp', MEASURE_ML.tsp);
   return [cap, spoon].filter((measure) => measure !== undefined);
 }

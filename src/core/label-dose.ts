@@ -1,16 +1,9 @@
 import type { PartLetter } from './dilution';
 import { figure, twoSignificantDigits } from './figure';
 import { type Fraction, fraction, isLess, over, plus, round, times } from './fraction';
-import {
-  CAP,
-  readCap,
-  readLabelNumber,
-  showCap,
-  showLabelNumber,
-  typedMeasure,
-} from './label-number';
-import { MEASURE_ML } from './measure';
-import { type DecimalMark, toSteps } from './number-text';
+import { exactCap, readCap, readLabelNumber, showCap, showLabelNumber } from './label-number';
+import { MEASURE_ML, typedMeasure } from './measure';
+import type { DecimalMark } from './number-text';
 import { RATIO, writeRatio } from './ratio';
 
 export const DOSE_UNITS = [
@@ -122,7 +115,7 @@ export function readLabel(inputs: LabelInputs, mark: DecimalMark): LabelOutcome 
 
   const cap = readCap(inputs.capText, mark);
   if (cap.status !== 'ok') return needs('the cap size');
-  const ratio = over(waterPerDose, fraction(toSteps(cap.value, CAP.decimals), 1000));
+  const ratio = over(waterPerDose, exactCap(cap.value));
   const wording = `${count(dose.value, doseUnit)} of ${showCap(cap.value, mark)} ${perWater}`;
   return withinLimits(ratio, wording, mark, cap.value);
 }

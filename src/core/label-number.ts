@@ -1,6 +1,6 @@
 import { type FieldNote, noteFor, type Wording } from './field-note';
 import { type Fraction, fraction, round } from './fraction';
-import { measureNamed } from './measure';
+import { measureNamed, typedMeasure } from './measure';
 import { type DecimalMark, toSteps, writePlain } from './number-text';
 import { type NumberRule, readField, readNumber, splitUnit, tidy } from './read-number';
 import { type Reading, refuse } from './reading';
@@ -15,15 +15,6 @@ const LABEL_NUMBER: NumberRule = {
 export const CAP: NumberRule = { ...LABEL_NUMBER, max: 1_000_000 };
 
 const GLYPHS = /[¼-¾⅐-⅞]/;
-
-/** The one of `units` that the text itself names, as in "20 ml". */
-export function typedMeasure<Name extends string>(
-  text: string,
-  units: readonly Name[],
-): Name | undefined {
-  const measure: string | undefined = measureNamed(splitUnit(tidy(text))[1]);
-  return units.find((unit) => unit === measure);
-}
 
 /** The text once a chip has taken over from any unit that was typed. */
 export function withoutUnit(text: string): string {
@@ -84,6 +75,10 @@ function writeThousandths(thousandths: number, mark: DecimalMark): string {
 
 export function writeCap(capMl: number | null, mark: DecimalMark): string {
   return capMl === null ? '' : writeThousandths(toSteps(capMl, CAP.decimals), mark);
+}
+
+export function exactCap(capMl: number): Fraction {
+  return fraction(toSteps(capMl, CAP.decimals), 1000);
 }
 
 export function showCap(capMl: number, mark: DecimalMark): string {

@@ -1,4 +1,5 @@
 import { type Fraction, fraction, over } from './fraction';
+import { splitUnit, tidy } from './read-number';
 
 const US_GALLON_ML = fraction(3_785_411_784, 1_000_000);
 const UK_GALLON_ML = fraction(454_609, 100);
@@ -40,4 +41,13 @@ const SPELLINGS = [
 
 export function measureNamed(word: string): (typeof SPELLINGS)[number][0] | undefined {
   return SPELLINGS.find(([, spelling]) => spelling.test(word))?.[0];
+}
+
+/** The one of `units` that the text itself names, as in "20 ml". */
+export function typedMeasure<Name extends string>(
+  text: string,
+  units: readonly Name[],
+): Name | undefined {
+  const measure: string | undefined = measureNamed(splitUnit(tidy(text))[1]);
+  return units.find((unit) => unit === measure);
 }

@@ -1,4 +1,4 @@
-import { PART_LETTERS } from './dilution';
+import { partsOf } from './dilution';
 import type { Draft } from './draft';
 import type { LabelDoses } from './label-dose';
 import { readCap, writeCap } from './label-number';
@@ -74,7 +74,7 @@ export function readForm(
 /** "Label: 20 ml per 4.5 L.", for each part whose ratio is still the one that its label gave. */
 export function labelNote(doses: LabelDoses, inputs: RatioInputs, mark: DecimalMark): string {
   const isSingle = inputs.type === 'single';
-  return PART_LETTERS.slice(0, isSingle ? 1 : 2)
+  return partsOf(inputs.type)
     .flatMap((part) => {
       const dose = doses[part];
       if (!dose || writeRatio(dose.ratioTenths, mark) !== inputs[RATIO_FIELD[part]]) return [];

@@ -1,4 +1,4 @@
-import type { MixType, PartLetter } from './dilution';
+import { type MixType, type PartLetter, partsOf } from './dilution';
 import type { DecimalMark } from './number-text';
 import { leavesWater, readRatio, writeRatio } from './ratio';
 
@@ -20,12 +20,8 @@ export type Ratios =
   | { status: 'unread'; parts: number[] }
   | { status: 'too-low' };
 
-function ratioTexts({ type, ratioAText, ratioBText }: RatioInputs): string[] {
-  return type === 'single' ? [ratioAText] : [ratioAText, ratioBText];
-}
-
 export function readRatios(inputs: RatioInputs, mark: DecimalMark): Ratios {
-  const readings = ratioTexts(inputs).map((text) => readRatio(text, mark));
+  const readings = partsOf(inputs.type).map((part) => readRatio(inputs[RATIO_FIELD[part]], mark));
   const parts = readings.flatMap((reading, part) => (reading.status === 'ok' ? [] : [part]));
   if (parts.length > 0) return { status: 'unread', parts };
 

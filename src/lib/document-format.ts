@@ -25,8 +25,7 @@ export function readDocument<Item extends Identified>(
   text: string,
   isRecord: (value: unknown) => value is Item,
 ): Parsed<Item> {
-  const whole: { schemaVersion?: unknown; count?: unknown; records?: unknown } | undefined =
-    parseJson(text);
+  const whole: { schemaVersion?: unknown; records?: unknown } | undefined = parseJson(text);
   const version = whole ? whole.schemaVersion : headerNumber(text, 'schemaVersion');
   if (typeof version === 'number' && Number.isInteger(version) && version > SCHEMA_VERSION) {
     return { status: 'newer' };

@@ -1,5 +1,5 @@
 import { readAmount } from '@/core/amount';
-import { PART_LETTERS, type PartLetter } from '@/core/dilution';
+import { type PartLetter, partsOf } from '@/core/dilution';
 import { type Draft, evaluate } from '@/core/draft';
 import { type MixFigures, mixFigures } from '@/core/figure';
 import { type Hint, hintFor } from '@/core/hint';
@@ -42,8 +42,5 @@ export function useResult<Slice>(select: (result: Result) => Slice): Slice {
 }
 
 export function useParts(): PartLetter[] {
-  return PART_LETTERS.slice(
-    0,
-    useDraft((draft) => (draft.type === 'single' ? 1 : 2)),
-  );
+  return partsOf(useDraft((draft) => draft.type));
 }
