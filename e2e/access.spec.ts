@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './app';
 import { tour } from './tour';
+import { entries } from '../test/records';
 
 const WCAG_A_AND_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -204,3 +205,46 @@ test('everything works by keyboard, and dialogs hold focus and give it back', as
   await press(app.button('Undo'));
   await expect(app.id('history-row')).toHaveCount(1);
 });
+
+test('undo waits for a keyboard user even when deleting is the first thing they do', async ({
+  app,
+  page,
+}) => {
+  await app.openWith({ history: entries(1) }, 'history');
+  await app.button(/^Delete Manual/).press('Enter');
+  await expect(app.button('Dismiss')).toBeVisible();
+  await page.waitForTimeout(5500);
+  await expect(app.button('Undo')).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds no violation when data or a screen cannot be opened, ${colorScheme}`, async ({
+    app,
+    page,
+  }) => {
+    async function expectClean(locator) {
+      await locator.waitFor();
+      expect((await new AxeBuilder({ page }).withTags(WCAG_A_AND_AA).analyze()).violations).toEqual(
+        [],
+      );
+    }
+    await page.emulateMedia({ colorScheme });
+    await page.addInitScript(() => {
+      const { getItem } = Storage.prototype;
+      Storage.prototype.getItem = function (key) {
+        if (key === 'dilution.presets') throw new Error('Unreadable');
+        return getItem.call(this, key);
+      };
+    });
+    await app.openWith({ history: '{"schemaVersion":2}' });
+    await app.button('Retry reading fertilizers').waitFor();
+    await expectClean(app.text(/^A newer version of this app saved your history/));
+
+    await page.route('**/history-screen-*', (route) => route.abort());
+    await app.tab('History');
+    await expectClean(app.button('Restart the app'));
+
+    await app.open('404.html');
+    await expectClean(app.button('Go to Calculate'));
+  });
+}

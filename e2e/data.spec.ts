@@ -55,6 +55,7 @@ test("leaving a changed editor asks first, by Cancel or the browser's back butto
 
 test('a full disk shows the message and keeps the form', async ({ app }) => {
   await app.open('editor');
+  await expect(app.text('Label instructions take priority.')).toBeVisible();
   await app.id('editor-name').fill('Feed');
   await app.id('editor-ratio-a').fill('250');
   await app.fillDisk();

@@ -8,6 +8,9 @@ export function announce(text: string): void {
 /** A phone keeps nothing of what it has said. */
 export function withdraw(_text: string): void {}
 
+/** A phone says whether its screen reader is on, so there is nothing to watch. */
+export function watchHowUserPresses(): void {}
+
 /** Whether the user may need more than a few seconds to reach a button. */
 export function needsMoreTime(): Promise<boolean> {
   return AccessibilityInfo.isScreenReaderEnabled();

@@ -8,13 +8,16 @@ export function withdraw(text: string): void {
   if (document.getElementById('announcer')?.textContent === text) announce('');
 }
 
-/**
- * Browsers do not tell whether a screen reader is on. But a screen reader's click,
- * like the keyboard's, has a click count of 0.
- */
 let wasPointerless = false;
-addEventListener('pointerdown', () => (wasPointerless = false), true);
-addEventListener('click', (event) => (wasPointerless = event.detail === 0), true);
+
+/**
+ * Browsers do not tell whether a screen reader is on. But a screen reader's click, like the
+ * keyboard's, has a click count of 0. Call this at launch, so that the first click is seen too.
+ */
+export function watchHowUserPresses(): void {
+  addEventListener('pointerdown', () => (wasPointerless = false), true);
+  addEventListener('click', (event) => (wasPointerless = event.detail === 0), true);
+}
 
 export function needsMoreTime(): Promise<boolean> {
   return Promise.resolve(wasPointerless);

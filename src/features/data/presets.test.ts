@@ -78,6 +78,15 @@ test('the preset after the 1000th is refused, but the others can still be edited
   });
 });
 
+test('a preset that would take the document past 1.5 MB is refused, with a message', async () => {
+  store('presets', presets(700, { note: '🍅'.repeat(500) }));
+  await launch();
+  expect(await savePreset('over', content('Over'))).toBeNull();
+  expect(toasts()).toEqual([
+    'Not saved: there is no room for more. Delete a fertilizer or shorten some notes.',
+  ]);
+});
+
 describe('with a preset selected and saved to history', () => {
   beforeEach(async () => {
     store('presets', mine);

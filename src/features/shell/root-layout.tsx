@@ -5,11 +5,13 @@ import { Platform } from 'react-native';
 import { ConfirmHost } from '@/components/confirm-host';
 import { loadLists, startData } from '@/features/data/start';
 import { listenForBrowserBack } from '@/lib/browser-back';
+import { watchHowUserPresses } from '@/lib/screen-reader';
 import { SystemTheme } from '@/theme/system-theme';
 
 // Before the first render, which then usually has the last dose in it already.
 startData();
 listenForBrowserBack();
+watchHowUserPresses();
 
 const SCREEN_OPTIONS = {
   // Screens draw their own headers, which wrap at large text sizes.
